@@ -1,0 +1,92 @@
+import { throwIfAborted } from '../abort';
+import type { VideoInput, VideoSample } from '../Engine';
+import type { FaceModels } from '../face/faceModels';
+import type { Pixels, Rectangle } from '../image';
+import { measureEyeAspectRatios } from './blinks';
+import { FaceTracker } from './FaceTracker';
+import { buildPyramid, type Pyramid } from './opticalFlow';
+import { measureSkinColors, type Rgb } from './skinColor';
+import { followTextures, type TextureTrack } from './textureTracks';
+
+/** Repeats are compared on every 13th pixel; a prime stride covers every column. */
+const COMPARISON_STRIDE_BYTES = 4 * 13;
+const FLOW_FRAME_COUNT = 3;
+
+export interface FaceObservation {
+  timestampMs: number;
+  skinColors: Rgb[];
+  eyeAspectRatios: number[];
+}
+
+export interface TextureObservation {
+  hasFace: boolean;
+  tracks: TextureTrack[];
+}
+
+/** The measurements that remain of a video once its samples are gone. */
+export interface VideoSeries {
+  sampleCount: number;
+  /** Samples that differ from the preceding sample of the same region. */
+  changedSampleCount: number;
+  faces: FaceObservation[];
+  textures: TextureObservation[];
+}
+
+export interface RecordOptions {
+  abortSignal?: AbortSignal;
+  onSample?(sampleIndex: number, hasFace: boolean): void;
+}
+
+function isSameRectangle(first: Rectangle, second: Rectangle): boolean {
+  return (['x', 'y', 'width', 'height'] as const).every((key) => first[key] === second[key]);
+}
+
+function hasSameGreen({ data: first }: Pixels, { data: second }: Pixels): boolean {
+  for (let offset = 1; offset < first.length; offset += COMPARISON_STRIDE_BYTES) {
+    if (first[offset] !== second[offset]) return false;
+  }
+  return true;
+}
+
+/** Consumes the samples as they arrive, and holds the pixels of at most three at a time. */
+export async function recordVideoSeries(
+  faceModels: FaceModels,
+  video: VideoInput,
+  { abortSignal, onSample }: RecordOptions = {},
+): Promise<VideoSeries> {
+  const series: VideoSeries = { sampleCount: 0, changedSampleCount: 0, faces: [], textures: [] };
+  const tracker = new FaceTracker(faceModels, video);
+  let previous: VideoSample | null = null;
+  let pyramids: Pyramid[] = [];
+
+  tracker.startSampling();
+  for await (const sample of video.sampler.samples) {
+    throwIfAborted(abortSignal);
+    series.sampleCount++;
+    if (previous && isSameRectangle(previous.region, sample.region)) {
+      if (hasSameGreen(previous.pixels, sample.pixels)) continue;
+      series.changedSampleCount++;
+    } else {
+      pyramids = [];
+    }
+    previous = sample;
+
+    // The model run between the pyramid and the flow keeps each synchronous stretch short.
+    pyramids.push(buildPyramid(sample.pixels));
+    const face = await tracker.trackFace(sample);
+    if (face) {
+      series.faces.push({
+        timestampMs: sample.timestampMs,
+        skinColors: measureSkinColors(sample, face.landmarks),
+        eyeAspectRatios: measureEyeAspectRatios(face.landmarks),
+      });
+    }
+    if (pyramids.length === FLOW_FRAME_COUNT) {
+      series.textures.push({ hasFace: face !== null, tracks: followTextures(pyramids) });
+      pyramids = pyramids.slice(-1);
+    }
+    onSample?.(series.sampleCount - 1, face !== null);
+  }
+  throwIfAborted(abortSignal);
+  return series;
+}

@@ -1,0 +1,1 @@
+"""Conversion of the MediaPipe face models to the ONNX graphs that the app bundles."""
