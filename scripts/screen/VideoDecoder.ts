@@ -1,0 +1,92 @@
+import { execFile, spawn, type ChildProcessByStdio } from 'node:child_process';
+import { resolve } from 'node:path';
+import type { Readable } from 'node:stream';
+import { promisify } from 'node:util';
+
+import type { Pixels, Size } from '@/lib/detection/image';
+import { ScanError } from '@/lib/scan/ScanError';
+
+const MAX_FRAME_RATE_HZ = 60;
+
+export interface VideoFile extends Size {
+  path: string;
+  frameRateHz: number;
+}
+
+interface ProbedStream extends Size {
+  r_frame_rate: string;
+  side_data_list?: { rotation?: number }[];
+}
+
+/** Reads the upright size and the frame rate. Rejects with a ScanError for any other file. */
+export async function probeVideo(filePath: string): Promise<VideoFile> {
+  // ffmpeg parses a relative path that contains a colon as a URL.
+  const path = resolve(filePath);
+  const options = ['-v', 'error', '-select_streams', 'v:0', '-show_streams', '-of', 'json'];
+  const { stdout } = await promisify(execFile)('ffprobe', [...options, path]).catch((cause) => {
+    if (cause.code === 'ENOENT') throw new Error('playing a video requires ffmpeg on PATH');
+    throw new ScanError('unreadable', `${path} is neither an image nor a video`, { cause });
+  });
+  const stream: ProbedStream | undefined = JSON.parse(stdout).streams[0];
+  if (!stream?.width) throw new ScanError('unreadable', `${path} has no video stream`);
+
+  const [numerator, denominator] = stream.r_frame_rate.split('/').map(Number);
+  const isSideways = stream.side_data_list?.some(({ rotation = 0 }) => rotation % 180 !== 0);
+  return {
+    path,
+    width: isSideways ? stream.height : stream.width,
+    height: isSideways ? stream.width : stream.height,
+    frameRateHz: Math.min(MAX_FRAME_RATE_HZ, numerator / denominator || MAX_FRAME_RATE_HZ),
+  };
+}
+
+async function* splitFrames(stream: Readable, { width, height }: Size): AsyncGenerator<Pixels> {
+  let data = new Uint8Array(width * height * 4);
+  let filledLength = 0;
+  for await (let chunk of stream as AsyncIterable<Buffer>) {
+    while (chunk.length > 0) {
+      const copiedLength = chunk.copy(data, filledLength);
+      chunk = chunk.subarray(copiedLength);
+      filledLength += copiedLength;
+      if (filledLength < data.length) continue;
+      yield { data, width, height };
+      data = new Uint8Array(data.length);
+      filledLength = 0;
+    }
+  }
+}
+
+/** Decodes a video forwards through ffmpeg, and holds one frame in memory. */
+export class VideoDecoder {
+  /** The index of the frame that was requested last. */
+  frameIndex = -1;
+
+  private readonly ffmpeg: ChildProcessByStdio<null, Readable, null>;
+  private readonly frames: AsyncGenerator<Pixels>;
+  private currentFrame: Promise<Pixels | null> = Promise.resolve(null);
+
+  constructor(private readonly video: VideoFile) {
+    const input = ['-v', 'quiet', '-threads', '1', '-i', video.path, '-map', '0:v:0'];
+    const filters = `fps=${video.frameRateHz},scale=${video.width}:${video.height}`;
+    const output = ['-vf', filters, '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'];
+    this.ffmpeg = spawn('ffmpeg', [...input, ...output], { stdio: ['ignore', 'pipe', 'ignore'] });
+    this.frames = splitFrames(this.ffmpeg.stdout, video);
+  }
+
+  /** `frameIndex` must not decrease. Past the end of the video, resolves to its last frame. */
+  async readFrame(frameIndex: number): Promise<Pixels> {
+    for (; this.frameIndex < frameIndex; this.frameIndex++) {
+      this.currentFrame = this.currentFrame.then(
+        async (previousFrame) => (await this.frames.next()).value ?? previousFrame,
+      );
+    }
+    const frame = await this.currentFrame;
+    if (!frame) throw new ScanError('unreadable', `${this.video.path} has no decodable frame`);
+    return frame;
+  }
+
+  close(): void {
+    // ffmpeg does not act on SIGTERM while it is blocked on a full pipe.
+    this.ffmpeg.kill('SIGKILL');
+  }
+}
