@@ -41,13 +41,18 @@ export interface HistoryController {
   /** Stores `record` and applies the retention. Never prompts. Resolves to whether it was stored. */
   saveRecord(record: ScanRecord): Promise<boolean>;
   deleteRecord(id: string): Promise<ChangeOutcome>;
-  /** Deletes every record. After a lost key it also resets the keys and the lock. */
+  /**
+   * Deletes every record. While `locked` it first authenticates. While `credentialRequired`,
+   * `keyLost` or `unavailable` it also resets the keys and the lock.
+   */
   clearAll(): Promise<ChangeOutcome>;
   /** Calls `listener` with the deleted id, or null for `clearAll`. Returns the unsubscribe function. */
   addDeleteListener(listener: (id: string | null) => void): () => void;
   getLockSupport(): Promise<LockSupport>;
+  /** Prompts in both directions. Turning the lock on leaves the history `locked`. */
   setLockEnabled(isEnabled: boolean): Promise<ChangeOutcome>;
   /** Counts the records that `retention` would delete; null when the database cannot be reached. */
   countRecordsBeyond(retention: Retention): Promise<number | null>;
+  /** Stores and applies `retention`. Lowering it prompts when the lock is on. */
   setRetention(retention: Retention): Promise<ChangeOutcome>;
 }

@@ -16,10 +16,10 @@ export interface HistoryStore {
   countRecords(): Promise<number>;
   deleteRecord(id: string): Promise<void>;
   /**
-   * Keeps the `keepCount` rows that were inserted last, and resolves to the ids of the others.
+   * Deletes all but the `keepCount` rows that were inserted last.
    * Insertion order, unlike `createdAt`, is not affected by a change of the device clock.
    */
-  trimRecords(keepCount: number): Promise<string[]>;
+  trimRecords(keepCount: number): Promise<void>;
   deleteAllRecords(): Promise<void>;
   readSettings(): Promise<Uint8Array | null>;
   writeSettings(payload: Uint8Array): Promise<void>;

@@ -72,10 +72,8 @@ export function createSqlHistoryStore(openDatabase: () => Promise<SqlDatabase>):
       return row.count;
     },
     deleteRecord: (id) => runStatement('DELETE FROM records WHERE id = ?', id),
-    async trimRecords(keepCount) {
-      const source = `DELETE FROM records WHERE ${BEYOND_KEEP_COUNT} RETURNING id`;
-      return (await selectRows<{ id: string }>(source, keepCount)).map(({ id }) => id);
-    },
+    trimRecords: (keepCount) =>
+      runStatement(`DELETE FROM records WHERE ${BEYOND_KEEP_COUNT}`, keepCount),
     deleteAllRecords: () => runStatement('DELETE FROM records'),
     async readSettings() {
       const rows = await selectRows<{ payload: Uint8Array }>('SELECT payload FROM settings');

@@ -12,8 +12,9 @@ export interface SettingsController {
   readonly store: ReadonlyStore<SettingsState>;
   load(): Promise<void>;
   /**
-   * Applies `changes` and resolves to whether they were stored. Screens change `biometricLock` and
-   * `retention` through HistoryController, and the overlay fields through OverlayController.
+   * Applies `changes` at once, except `retention`, which applies only when stored, and resolves to
+   * whether they were stored. Screens change `biometricLock` and `retention` through
+   * HistoryController, and the overlay fields through OverlayController.
    */
   update(changes: Partial<Settings>): Promise<boolean>;
 }
