@@ -25,6 +25,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 15 },
 } as const satisfies Record<string, TextStyle>;
 
 /** The system font scale enlarges text up to this size: 200% for body text, less for titles. */

@@ -1,0 +1,115 @@
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { VERDICT_ICONS } from '@/components/result/verdictIcons';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { selectStyles } from '@/components/ui/selectStyles';
+import { Text } from '@/components/ui/Text';
+import { colors, radius, verdictColors } from '@/components/ui/theme';
+import type { HistoryEntry } from '@/lib/history/HistoryController';
+import { formatTime } from '@/lib/presentation/dateText';
+import { SOURCE_LABELS } from '@/lib/presentation/resultText';
+import { describeVerdict, formatPercent, VERDICT_LABELS } from '@/lib/presentation/verdictText';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+function describeEntry({ record, createdAt }: HistoryEntry): ListRowProps {
+  if (!record) {
+    return {
+      icon: 'alert-circle-outline',
+      iconColor: colors.mutedText,
+      title: 'Unreadable entry',
+      titleColor: colors.secondaryText,
+      subtitle: `Damaged or altered · ${formatTime(createdAt)}`,
+    };
+  }
+  const subtitle = `${SOURCE_LABELS[record.source]} · ${record.depth} · ${formatTime(createdAt)}`;
+  return {
+    icon: VERDICT_ICONS[record.verdict],
+    iconColor: verdictColors[record.verdict],
+    title: VERDICT_LABELS[record.verdict],
+    titleColor: verdictColors[record.verdict],
+    subtitle,
+    value: record.confidence === null ? undefined : formatPercent(record.confidence),
+    valueColor: colors.text,
+    'aria-label': `${describeVerdict(record)}, ${subtitle}`,
+  };
+}
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen(recordId: string): void;
+  onDelete(recordId: string): void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  isFirst,
+  isLast,
+  onOpen,
+  onDelete,
+}: HistoryRowProps): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  function handlePress(): void {
+    if (isSwiped) swipeable.current?.close();
+    else if (entry.record) onOpen(entry.id);
+    else swipeable.current?.openRight();
+  }
+
+  const renderDeleteButton = (): ReactElement => (
+    <Pressable
+      role="button"
+      aria-hidden={!isSwiped}
+      focusable={isSwiped}
+      onPress={() => onDelete(entry.id)}
+      style={({ pressed }) => selectStyles(styles, 'deleteButton', { pressed })}
+    >
+      <Icon name="trash" />
+      <Text variant="captionStrong">Delete</Text>
+    </Pressable>
+  );
+
+  return (
+    <View style={selectStyles(styles, 'row', { first: isFirst, last: isLast, divided: !isFirst })}>
+      <Swipeable
+        ref={swipeable}
+        testID={`history-row-${entry.id}`}
+        overshootRight={false}
+        renderRightActions={renderDeleteButton}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableWillOpen={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
+        childrenContainerStyle={styles.content}
+      >
+        <ListRow
+          {...describeEntry(entry)}
+          onPress={handlePress}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => onDelete(entry.id)}
+        />
+      </Swipeable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  divided: { borderTopWidth: 1, borderTopColor: colors.raised },
+  content: { backgroundColor: colors.card },
+  deleteButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 20,
+    backgroundColor: colors.destructive,
+  },
+  pressed: { opacity: 0.75 },
+});

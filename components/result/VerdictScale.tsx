@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { colors, radius, spacing, verdictColors } from '@/components/ui/theme';
+import { SCORED_VERDICTS } from '@/lib/detection/verdict';
+import { getScalePosition, SCALE_LABELS } from '@/lib/presentation/verdictText';
+import type { ScanRecord } from '@/lib/scan/scanRecord';
+
+const MARKER_SIZE = 18;
+const LABEL_ALIGNMENTS = ['left', 'center', 'right'] as const;
+
+/** The five verdict bands with a marker. It repeats the verdict, so screen readers skip it. */
+export function VerdictScale({ record }: { record: ScanRecord }): ReactElement | null {
+  const position = getScalePosition(record);
+  if (position === null) return null;
+  return (
+    <View aria-hidden style={styles.scale}>
+      <View style={styles.bands}>
+        {SCORED_VERDICTS.map((verdict) => (
+          <View
+            key={verdict}
+            style={[
+              styles.band,
+              { backgroundColor: verdictColors[verdict] },
+              verdict !== record.verdict && styles.inactiveBand,
+            ]}
+          />
+        ))}
+        <View style={[styles.marker, { left: `${position * 100}%` }]} />
+      </View>
+      <View style={styles.labels}>
+        {SCALE_LABELS.map((label, index) => (
+          <Text
+            key={label}
+            variant="footnote"
+            color={colors.mutedText}
+            style={[styles.label, { textAlign: LABEL_ALIGNMENTS[index] }]}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { gap: spacing.xs },
+  bands: { flexDirection: 'row', alignItems: 'center', gap: 3, height: MARKER_SIZE },
+  band: { flex: 1, height: 8, borderRadius: radius.pill },
+  inactiveBand: { opacity: 0.26 },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.card,
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+  },
+  labels: { flexDirection: 'row' },
+  label: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { applyOpacity, colors, MIN_TOUCH_TARGET, radius, spacing } from './theme';
+
+interface BannerProps {
+  text: string;
+  icon?: IconName;
+  color?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  text,
+  icon = 'warning',
+  color = colors.warning,
+  action,
+}: BannerProps): ReactElement {
+  return (
+    <View style={[styles.banner, { backgroundColor: applyOpacity(color, 0.12) }]}>
+      <Icon name={icon} color={color} />
+      <Text variant="caption" style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button variant="link" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.banner,
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
+});

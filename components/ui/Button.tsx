@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { selectStyles } from './selectStyles';
+import { Text } from './Text';
+import { colors, MIN_TOUCH_TARGET, radius, spacing } from './theme';
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: 'primary' | 'secondary' | 'destructive' | 'link';
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled = false,
+}: ButtonProps): ReactElement {
+  const isLink = variant === 'link';
+  const color = isLink ? colors.accent : colors.text;
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) =>
+        selectStyles(styles, 'button', variant, { filled: !isLink, dimmed: pressed || disabled })
+      }
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant="button" color={color} isCentered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  filled: {
+    flexGrow: 1,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+  },
+  primary: { backgroundColor: colors.button },
+  secondary: { backgroundColor: colors.raised },
+  destructive: { backgroundColor: colors.destructive },
+  link: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, maxWidth: '100%' },
+  dimmed: { opacity: 0.65 },
+});

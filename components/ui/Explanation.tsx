@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { colors, spacing } from './theme';
+
+interface ExplanationProps {
+  icon: IconName;
+  color?: string;
+  title: string;
+  text: string;
+}
+
+/** A titled paragraph of a sheet. */
+export function Explanation({ icon, color, title, text }: ExplanationProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <IconTile name={icon} color={color} />
+      <View style={styles.texts}>
+        <Text variant="calloutStrong">{title}</Text>
+        <Text variant="callout" color={colors.secondaryText}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

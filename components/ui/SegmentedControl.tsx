@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import type { ChoiceProps } from './OptionList';
+import { selectStyles } from './selectStyles';
+import { Text } from './Text';
+import { colors, radius, spacing, translucentColors } from './theme';
+
+/** The segments wrap onto further lines when large text leaves no room. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <Card role="radiogroup" aria-label={label} style={styles.control}>
+      {options.map(({ value, title, description }) => {
+        const selected = value === selectedValue;
+        return (
+          <Pressable
+            key={title}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onSelect(value)}
+            style={({ pressed }) => selectStyles(styles, 'segment', { pressed, selected })}
+          >
+            <Text variant="calloutStrong" color={selected ? colors.text : colors.mutedText}>
+              {title}
+            </Text>
+            <Text variant="footnote" color={selected ? colors.secondaryText : colors.mutedText}>
+              {description}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.banner,
+  },
+  pressed: { backgroundColor: translucentColors.pressed },
+  selected: { backgroundColor: colors.border },
+});
