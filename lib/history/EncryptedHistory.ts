@@ -82,7 +82,10 @@ export class EncryptedHistory implements HistoryController {
     this.pendingUnlock ??= this.enqueuePromptTask(async () => {
       await this.load();
       const { status } = this.store.getState();
-      if (status === 'locked' || status === 'credentialRequired') await this.openLockedHistory();
+      if (status === 'locked' || status === 'credentialRequired') {
+        await this.promptForKey();
+        await this.load();
+      }
       this.pendingUnlock = null;
       return this.store.getState().status !== 'locked';
     });
@@ -106,13 +109,14 @@ export class EncryptedHistory implements HistoryController {
     return isStored;
   }
 
-  deleteRecord(id: string): Promise<ChangeOutcome> {
-    return this.enqueueRowTask(async (): Promise<ChangeOutcome> => {
+  async deleteRecord(id: string): Promise<ChangeOutcome> {
+    const outcome = await this.enqueueRowTask(async (): Promise<ChangeOutcome> => {
       await this.storage.historyStore.deleteRecord(id);
-      this.pager.removeEntry(id);
       this.notifyDeleted(id);
       return 'changed';
     }).catch(describeFailure);
+    await this.load();
+    return outcome;
   }
 
   clearAll(): Promise<ChangeOutcome> {
@@ -192,7 +196,7 @@ export class EncryptedHistory implements HistoryController {
     return keyState;
   }
 
-  private async openLockedHistory(): Promise<void> {
+  private async promptForKey(): Promise<void> {
     const biometricRead = await this.keys.readBiometricCopy(PROMPTS.unlock);
     const { status } = biometricRead;
     if (status === 'cancelled') return;
@@ -204,16 +208,15 @@ export class EncryptedHistory implements HistoryController {
             console.warn('Keystore refused the credential copy of the history key', error);
             return null;
           });
-    if (keyPair) {
-      this.unlockTimeMs = Date.now();
-      this.pager.setKey(keyPair);
-    }
-    await this.load();
+    if (!keyPair) return;
 
-    if (keyPair && status === 'invalidated' && (await this.getLockSupport()) === 'supported') {
+    if (status === 'invalidated' && (await this.getLockSupport()) === 'supported') {
       // If the user declines, the credential copy still opens the history.
       await this.keys.writeBiometricCopy(keyPair, PROMPTS.renewBiometric).catch(describeFailure);
     }
+    // After the last prompt, because a prompt can send the app to the background, which locks.
+    this.unlockTimeMs = Date.now();
+    this.pager.setKey(keyPair);
   }
 
   private async requireKeyPair(prompt: string): Promise<KeyPair> {

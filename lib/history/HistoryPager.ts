@@ -38,7 +38,7 @@ export class HistoryPager {
     this.state.setState({ status, entries: [], hasMore: false });
   }
 
-  /** Reads the newest rows: as many as are loaded, and at least one page. */
+  /** Rereads as many rows as are loaded, and at least one page. Decrypts only the new ones. */
   async reloadPages(): Promise<void> {
     const { entries } = this.state.getState();
     await this.appendRows([], null, Math.max(PAGE_SIZE, entries.length));
@@ -47,10 +47,6 @@ export class HistoryPager {
   async loadNextPage(): Promise<void> {
     const { entries, hasMore } = this.state.getState();
     if (hasMore) await this.appendRows(entries, this.cursor, PAGE_SIZE);
-  }
-
-  removeEntry(id: string): void {
-    this.state.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
   }
 
   private async appendRows(

@@ -1,6 +1,5 @@
-import crypto from 'node:crypto';
-
 import { createFakeStorage, type FakeStorage } from '@/dev/fakes/storage/createFakeStorage';
+import { nodeCipher } from '@/scripts/node/nodeCipher';
 
 import { InMemoryHistoryStore } from './InMemoryHistoryStore';
 
@@ -8,5 +7,5 @@ export type TestStorage = FakeStorage<InMemoryHistoryStore>;
 
 /** A fresh installation whose prompts succeed. Reusing the result models an app restart. */
 export function createTestStorage(): TestStorage {
-  return createFakeStorage(new InMemoryHistoryStore(), crypto);
+  return createFakeStorage(new InMemoryHistoryStore(), nodeCipher);
 }
