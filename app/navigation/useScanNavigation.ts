@@ -20,7 +20,7 @@ export function useScanNavigation(isNavigationReady: boolean): void {
 
   useEffect(() => {
     if (!isNavigationReady) return;
-    const { routes } = navigationRef.getRootState();
+    const routes = navigationRef.getRootState()?.routes ?? [];
     const isScanOpen = routes.some((route) => route.name === 'Scan');
     const hasContent = status === 'scanning' || status === 'completed' || status === 'failed';
 

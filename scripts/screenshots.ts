@@ -1,0 +1,65 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { SCENARIOS } from '@/dev/scenarios/scenarios';
+import { buildPreview, PROJECT_DIRECTORY } from '@/test/browser/support/buildPreview';
+import { launchChromium } from '@/test/browser/support/launchChromium';
+import { servePreview } from '@/test/browser/support/servePreview';
+
+import { captureScenario, type Display } from './screenshots/captureScenario';
+import { publishScreenshots } from './screenshots/publishScreenshots';
+
+const USAGE = `Usage: npm run screenshots -- [--docs] [FILTER...]
+
+Renders each scenario whose DISPLAY/NAME contains a FILTER to output/screenshots/DISPLAY/NAME.png.
+  --docs  also updates docs/screenshots from the regular display's images`;
+
+const DISPLAYS: Display[] = [
+  { name: 'regular', width: 412, height: 915, fontScale: 1 },
+  { name: 'small', width: 320, height: 568, fontScale: 1 },
+  { name: 'large-text', width: 412, height: 915, fontScale: 2 },
+  { name: 'small-large-text', width: 320, height: 568, fontScale: 2 },
+];
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output', 'screenshots');
+const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output', 'scenario-build');
+
+async function main(): Promise<void> {
+  const { values, positionals: filters } = parseArgs({
+    options: { docs: { type: 'boolean' }, help: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (values.help) return console.log(USAGE);
+
+  const jobs = DISPLAYS.flatMap((display) =>
+    Object.keys(SCENARIOS).map((name) => ({ display, name, label: `${display.name}/${name}` })),
+  ).filter(({ label }) => filters.length === 0 || filters.some((text) => label.includes(text)));
+  if (jobs.length === 0) throw new Error(`no scenario matches ${filters.join(', ')}\n\n${USAGE}`);
+
+  console.log('Building the preview');
+  const server = await servePreview(await buildPreview(BUILD_DIRECTORY));
+  const browser = await launchChromium();
+  try {
+    for (const [index, { display, name, label }] of jobs.entries()) {
+      console.log(`${index + 1}/${jobs.length} ${label}`);
+      const outputPath = path.join(OUTPUT_DIRECTORY, `${label}.png`);
+      await mkdir(path.dirname(outputPath), { recursive: true });
+      await writeFile(outputPath, await captureScenario(browser, server.url, name, display));
+    }
+  } finally {
+    await browser.close();
+    await server.close();
+  }
+
+  if (values.docs) {
+    await publishScreenshots(
+      path.join(OUTPUT_DIRECTORY, DISPLAYS[0].name),
+      path.join(PROJECT_DIRECTORY, 'docs', 'screenshots'),
+    );
+  }
+}
+
+main().catch((error: unknown) => {
+  console.error(error);
+  process.exit(1);
+});
