@@ -1,12 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { JSX } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/components/ui/theme';
 import type { BubbleLayout } from '@/lib/overlay/Overlay';
 import { OVERLAY_APPEARANCE } from '@/lib/overlay/overlayContent';
-import { colors } from '@/lib/presentation/colors';
 
 const TARGET_DIAMETER_DP = 64;
 const TARGET_GROWTH = 0.2;
@@ -22,7 +23,7 @@ interface DismissZoneProps {
   attraction: SharedValue<number>;
 }
 
-export function DismissZone({ layout, visibility, attraction }: DismissZoneProps): JSX.Element {
+export function DismissZone({ layout, visibility, attraction }: DismissZoneProps): ReactElement {
   const { dismissZone, dismissTarget } = layout;
   const top = dismissZone.y - SCRIM_OVERHANG_DP;
   const height = dismissZone.height + SCRIM_OVERHANG_DP;
@@ -48,10 +49,11 @@ export function DismissZone({ layout, visibility, attraction }: DismissZoneProps
         <Rect width={dismissZone.width} height={height} fill="url(#dismissScrim)" />
       </Svg>
       <Animated.View style={[styles.target, targetPosition, targetStyle]}>
-        <Ionicons name="close" size={28} color={colors.text} allowFontScaling={false} />
+        <Icon name="close" size={28} />
       </Animated.View>
       <Text
-        maxFontSizeMultiplier={1.5}
+        variant="captionStrong"
+        isCentered
         style={[styles.label, { top: targetPosition.top + TARGET_DIAMETER_DP + LABEL_GAP_DP }]}
       >
         {OVERLAY_APPEARANCE.labels.dismissZone}
@@ -73,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     backgroundColor: colors.raised,
   },
-  label: { position: 'absolute', left: 0, right: 0, textAlign: 'center', color: colors.text },
+  label: { position: 'absolute', left: 0, right: 0 },
 });

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -21,7 +21,7 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'hide', label: labels.hideBubble },
 ];
 
-export function DraggableBubble(props: BubbleProps): JSX.Element {
+export function DraggableBubble(props: BubbleProps): ReactElement {
   const { display, layout, onTap, onMove, onDismiss } = props;
   const { gesture, bubbleStyle, zoneVisibility, attraction } = useBubbleGesture(props);
 

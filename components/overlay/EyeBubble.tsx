@@ -1,12 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { JSX } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
-import { colors } from '@/lib/presentation/colors';
+import { Icon } from '@/components/ui/Icon';
+import { applyOpacity, colors } from '@/components/ui/theme';
 
 /** The bubble's face, with no behaviour. */
-export function EyeBubble({ diameter }: { diameter: number }): JSX.Element {
+export function EyeBubble({ diameter }: { diameter: number }): ReactElement {
   const radius = diameter / 2;
   return (
     <View style={[styles.bubble, { width: diameter, height: diameter, borderRadius: radius }]}>
@@ -20,7 +20,7 @@ export function EyeBubble({ diameter }: { diameter: number }): JSX.Element {
         <Circle cx={radius} cy={radius} r={radius} fill="url(#eyeBubbleFill)" />
       </Svg>
       <View>
-        <Ionicons name="eye" size={radius} color={colors.text} allowFontScaling={false} />
+        <Icon name="eye" size={radius} />
       </View>
     </View>
   );
@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.button,
-    boxShadow: `0 4px 16px ${colors.button}80`,
+    boxShadow: `0 4px 16px ${applyOpacity(colors.button, 0.5)}`,
   },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useState, useSyncExternalStore, type JSX } from 'react';
+import { useCallback, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -14,7 +14,7 @@ interface FloatingEyeProps {
 }
 
 /** The bubble inside Askance. In the background the native bubble takes its position. */
-export function FloatingEye({ services }: FloatingEyeProps): JSX.Element {
+export function FloatingEye({ services }: FloatingEyeProps): ReactElement {
   const { overlay, settings, lifecycle } = services;
   const isActive = useStore(overlay.store, (state) => state.isActive);
   const { overlayX, overlayY } = useStore(settings.store, (state) => state.settings);

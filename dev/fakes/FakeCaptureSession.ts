@@ -10,6 +10,8 @@ import {
 } from '@/lib/scan/ScreenCapture';
 
 export interface ScreenSource {
+  /** Called when a session begins. */
+  start?(): void;
   /**
    * Returns the whole screen as it was `timestampMs` after the first frame; the session releases
    * it. Frames and video samples each ask in increasing order, and the two sequences interleave.
@@ -48,6 +50,7 @@ export class FakeCaptureSession implements CaptureSession {
     private readonly onEnd: () => void,
   ) {
     this.frameTimestampsMs = getFrameTimestampsMs(request);
+    screen.start?.();
   }
 
   get unreleasedFrameCount(): number {

@@ -90,9 +90,9 @@ export function createOverlayController(dependencies: OverlayDependencies): Over
   }
 
   async function setEnabled(isEnabled: boolean): Promise<void> {
+    refreshPermission();
     service.allowRestart();
     const update = settings.update({ overlayEnabled: isEnabled });
-    refreshPermission();
     if (isEnabled && store.getState().permission === 'denied') overlay.openPermissionSettings();
     await update;
     await service.waitUntilStarted();

@@ -2,7 +2,12 @@ import { SCORED_VERDICTS } from '@/lib/detection/verdict';
 import { colors, verdictColors } from '@/lib/presentation/colors';
 import { HISTORY_UNAVAILABLE_TEXT, SCAN_ERROR_TEXTS } from '@/lib/presentation/scanText';
 import { SIGNAL_LABELS } from '@/lib/presentation/signalText';
-import { formatPercent, SCALE_LABELS, VERDICT_LABELS } from '@/lib/presentation/verdictText';
+import {
+  formatPercent,
+  getScalePosition,
+  SCALE_LABELS,
+  VERDICT_LABELS,
+} from '@/lib/presentation/verdictText';
 import type { ScanProgress, Thumbnail } from '@/lib/scan/analysis';
 import type { ScanOutcome } from '@/lib/scan/scanState';
 
@@ -50,7 +55,7 @@ export function createResultPanel(
     };
   }
 
-  const { verdict, confidence, depth, directionNote, pAi } = outcome.record;
+  const { verdict, confidence, depth, directionNote } = outcome.record;
   const subtitleParts = [
     confidence !== null && `${formatPercent(confidence)} confidence`,
     depth,
@@ -61,7 +66,7 @@ export function createResultPanel(
     titleColor: verdictColors[verdict],
     subtitle: subtitleParts.filter(Boolean).join(' · '),
     note: directionNote,
-    scalePosition: pAi,
+    scalePosition: getScalePosition(outcome.record),
     actionLabel: 'See full result',
     thumbnail: thumbnail?.source ?? null,
   };
