@@ -1,0 +1,34 @@
+import type { Provenance } from '@/lib/scan/scanRecord';
+
+import { findC2paDeclarations } from './c2pa';
+import type { Container } from './container';
+import type { AiDeclaration } from './declaration';
+import { findTagDeclarations } from './tagDeclarations';
+import { readTextTags } from './textTags';
+
+export const MAX_GENERATOR_LENGTH = 80;
+/** Control and format characters (bidirectional overrides among them), surrogates and spaces. */
+const UNPRINTABLE_RUN =
+  /[\s\0-\x1f\x7f-\x9f\xad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ud800-\udfff\ufff9-\uffff]+/g;
+
+function sanitizeGenerator(text: string): string {
+  const plainText = text.replace(UNPRINTABLE_RUN, ' ').trim();
+  return plainText.length > MAX_GENERATOR_LENGTH
+    ? `${plainText.slice(0, MAX_GENERATOR_LENGTH - 1)}…`
+    : plainText;
+}
+
+const DECLARATION_READERS: ((container: Container) => Promise<AiDeclaration[]>)[] = [
+  async (container) => findTagDeclarations(await readTextTags(container)),
+  async (container) => findC2paDeclarations(container),
+];
+
+/** Reads what the file claims about itself, unverified. Broken metadata claims nothing. */
+export async function readProvenance(container: Container): Promise<Provenance> {
+  const results = await Promise.allSettled(DECLARATION_READERS.map((read) => read(container)));
+  const declarations = results.flatMap((result) =>
+    result.status === 'fulfilled' ? result.value : [],
+  );
+  const names = declarations.map(({ generator }) => sanitizeGenerator(generator ?? ''));
+  return { declaresAi: declarations.length > 0, generator: names.find(Boolean) ?? null };
+}
