@@ -52,7 +52,7 @@ export async function openSharedImage(
     throw new ScanError('tooManyPixels', `${description} has over ${MAX_PIXEL_COUNT} pixels`);
   }
 
-  const provenance = await readProvenance(container);
+  const provenance = readProvenance(container);
   if (getShortSide(size) < MIN_SIDE_PIXELS) {
     const message = `${description} has a side under ${MIN_SIDE_PIXELS} pixels`;
     throw new ScanError('tooSmall', message, { provenance });

@@ -10,7 +10,7 @@ export const settingsSchema = z.object({
   overlayEnabled: z.boolean().default(false),
   /** The bubble's position as a fraction of its range: 0 is the left or top, 1 the opposite end. */
   overlayX: z.number().min(0).max(1).default(1),
-  overlayY: z.number().min(0).max(1).default(0.8),
+  overlayY: z.number().min(0).max(1).default(1),
   biometricLock: z.boolean().default(false),
   retention: z.literal(RETENTIONS).default(500),
   onboardingDone: z.boolean().default(false),

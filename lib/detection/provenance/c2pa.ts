@@ -6,8 +6,10 @@ import { isAiSourceType, type AiDeclaration } from './declaration';
 import { findCborData, listEmbeddedSuperboxes, listSuperboxes, type Superbox } from './jumbf';
 
 /** The CBOR that one file may have decoded. An ordinary manifest needs under 4 KB. */
-const CBOR_BUDGET_BYTES = 128 * 1024;
+const CBOR_BUDGET_BYTES = 64 * 1024;
 const MAX_NAME_LENGTH = 256;
+// Manifests of 2023 predate the standard field: Adobe's use a parameter, Microsoft's a fixed phrase.
+const LEGACY_AI_DESCRIPTION = /^(Generated with AI|AI Generated Image)$/;
 const LEGACY_SOURCE_TYPE_KEY = 'com.adobe.digitalSourceType';
 
 /** Version 1 of C2PA names a tool with a string, and version 2 with an object. */
@@ -16,19 +18,23 @@ const toolNameSchema = z
   .transform((name) => name.slice(0, MAX_NAME_LENGTH))
   .optional()
   .catch(undefined);
-const sourceTypeSchema = z.string().optional().catch(undefined);
+const optionalTextSchema = z.string().optional().catch(undefined);
 
 const actionSchema = z.object({
-  digitalSourceType: sourceTypeSchema,
+  digitalSourceType: optionalTextSchema,
+  description: optionalTextSchema,
   softwareAgent: toolNameSchema,
-  parameters: z.object({ [LEGACY_SOURCE_TYPE_KEY]: sourceTypeSchema }).nullish(),
+  parameters: z.object({ [LEGACY_SOURCE_TYPE_KEY]: optionalTextSchema }).nullish(),
 });
 type Action = z.infer<typeof actionSchema>;
 
-const actionsAssertionSchema = z.object({
-  actions: z.array(actionSchema),
-  templates: z.array(actionSchema).nullish(),
-});
+/** An actions assertion, as its actions and templates. Microsoft's of 2023 is a bare array. */
+const actionListSchema = z.union([
+  z.array(actionSchema),
+  z
+    .object({ actions: z.array(actionSchema), templates: z.array(actionSchema).nullish() })
+    .transform(({ actions, templates }) => [...actions, ...(templates ?? [])]),
+]);
 
 const claimSchema = z.object({
   claim_generator: toolNameSchema,
@@ -55,8 +61,9 @@ function createBoxDecoder(): BoxDecoder {
   };
 }
 
-function isAiAction({ digitalSourceType, parameters }: Action): boolean {
-  return isAiSourceType(digitalSourceType ?? parameters?.[LEGACY_SOURCE_TYPE_KEY] ?? '');
+function isAiAction({ digitalSourceType, parameters, description = '' }: Action): boolean {
+  const sourceType = digitalSourceType ?? parameters?.[LEGACY_SOURCE_TYPE_KEY];
+  return sourceType ? isAiSourceType(sourceType) : LEGACY_AI_DESCRIPTION.test(description);
 }
 
 /** Drops the version and the C2PA library from a name such as `Adobe_Firefly/1.0 c2pa-rs/0.25`. */
@@ -74,9 +81,8 @@ function findManifestDeclarations(manifest: Superbox, decodeBox: BoxDecoder): Ai
   const boxes = listSuperboxes(manifest.content);
   const assertionStore = boxes.find(({ label }) => label === 'c2pa.assertions');
   const aiAction = (assertionStore ? listSuperboxes(assertionStore.content) : [])
-    .filter(({ label }) => label.startsWith('c2pa.actions'))
-    .map((box) => decodeBox(box, actionsAssertionSchema))
-    .flatMap((assertion) => [...(assertion?.actions ?? []), ...(assertion?.templates ?? [])])
+    .filter(({ label }) => /^(c2pa\.)?actions/.test(label))
+    .flatMap((box) => decodeBox(box, actionListSchema) ?? [])
     .find(isAiAction);
   if (!aiAction) return [];
 

@@ -2,19 +2,15 @@ import { createDataView, decodeLatin1 } from '@/lib/bytes';
 
 export type ImageFormat = 'jpeg' | 'png' | 'webp';
 
-/** A JPEG marker segment, or a PNG or RIFF chunk. Both arrays are views of the file. */
+/** A JPEG marker segment, or a PNG or RIFF chunk. `data` is a view of the file. */
 export interface Segment {
   /** A chunk's four-character code, or a JPEG marker in hexadecimal, such as `e1`. */
   type: string;
-  /** The whole segment, with its header and any checksum or padding. */
-  bytes: Uint8Array;
   data: Uint8Array;
 }
 
 export interface Container {
   format: ImageFormat;
-  /** The bytes before the first segment. */
-  signature: Uint8Array;
   /** In file order, without PNG's `IDAT`. The list ends at the first incomplete segment. */
   segments: Segment[];
 }
@@ -47,8 +43,10 @@ function listJpegSegments(file: Uint8Array): Segment[] {
     }
     const end = offset + 2 + Math.max(2, view.getUint16(offset + 2));
     if (marker === JPEG_START_OF_SCAN || end > file.length) break;
-    const bytes = file.subarray(offset, end);
-    segments.push({ type: marker.toString(16), bytes, data: bytes.subarray(JPEG_HEADER_BYTES) });
+    segments.push({
+      type: marker.toString(16),
+      data: file.subarray(offset + JPEG_HEADER_BYTES, end),
+    });
     offset = end;
   }
   return segments;
@@ -64,14 +62,12 @@ function listChunks(file: Uint8Array, format: 'png' | 'webp'): Segment[] {
     const dataLength = isPng ? view.getUint32(offset) : view.getUint32(offset + 4, true);
     const dataEnd = offset + CHUNK_HEADER_BYTES + dataLength;
     if (dataEnd > file.length) break;
-    const end = dataEnd + (isPng ? PNG_CRC_BYTES : dataLength % 2);
     if (view.getUint32(typeOffset) !== PNG_IDAT) {
       const type = decodeLatin1(file, typeOffset, typeOffset + 4);
       if (type === 'IEND') break;
-      const data = file.subarray(offset + CHUNK_HEADER_BYTES, dataEnd);
-      segments.push({ type, bytes: file.subarray(offset, end), data });
+      segments.push({ type, data: file.subarray(offset + CHUNK_HEADER_BYTES, dataEnd) });
     }
-    offset = end;
+    offset = dataEnd + (isPng ? PNG_CRC_BYTES : dataLength % 2);
   }
   return segments;
 }
@@ -80,7 +76,6 @@ function listChunks(file: Uint8Array, format: 'png' | 'webp'): Segment[] {
 export function readContainer(file: Uint8Array, format: ImageFormat): Container {
   return {
     format,
-    signature: file.subarray(0, SIGNATURE_BYTES[format]),
     segments: format === 'jpeg' ? listJpegSegments(file) : listChunks(file, format),
   };
 }

@@ -2,7 +2,6 @@ import type { Provenance } from '@/lib/scan/scanRecord';
 
 import { findC2paDeclarations } from './c2pa';
 import type { Container } from './container';
-import type { AiDeclaration } from './declaration';
 import { findTagDeclarations } from './tagDeclarations';
 import { readTextTags } from './textTags';
 
@@ -18,17 +17,12 @@ function sanitizeGenerator(text: string): string {
     : plainText;
 }
 
-const DECLARATION_READERS: ((container: Container) => Promise<AiDeclaration[]>)[] = [
-  async (container) => findTagDeclarations(await readTextTags(container)),
-  async (container) => findC2paDeclarations(container),
-];
-
 /** Reads what the file claims about itself, unverified. Broken metadata claims nothing. */
-export async function readProvenance(container: Container): Promise<Provenance> {
-  const results = await Promise.allSettled(DECLARATION_READERS.map((read) => read(container)));
-  const declarations = results.flatMap((result) =>
-    result.status === 'fulfilled' ? result.value : [],
-  );
+export function readProvenance(container: Container): Provenance {
+  const declarations = [
+    ...findTagDeclarations(readTextTags(container)),
+    ...findC2paDeclarations(container),
+  ];
   const names = declarations.map(({ generator }) => sanitizeGenerator(generator ?? ''));
   return { declaresAi: declarations.length > 0, generator: names.find(Boolean) ?? null };
 }

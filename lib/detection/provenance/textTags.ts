@@ -1,75 +1,49 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { load as loadTags } from 'exifreader';
-import { Unzlib } from 'fflate';
 
-import { concatBytes, decodeLatin1 } from '@/lib/bytes';
+import { concatBytes, decodeLatin1, encodeUtf8 } from '@/lib/bytes';
 
-import type { Container, ImageFormat, Segment } from './container';
+import type { Container, Segment } from './container';
+import { readPngText } from './pngText';
+
+type TagValues = Partial<Record<string, string>>;
 
 /** Text values by tag name. They include prompts, so they must not be stored or logged. */
 export interface TextTags {
-  png: Partial<Record<string, string>>;
-  exif: Partial<Record<string, string>>;
-  xmp: Partial<Record<string, string>>;
+  png: TagValues;
+  exif: TagValues;
+  xmp: TagValues;
 }
 
-/** The metadata that one file may have parsed, and separately inflated. */
-const METADATA_BUDGET_BYTES = 512 * 1024;
-const MAX_SEGMENT_COUNT = 64;
-/** Deflate expands at most about 1,000 times, so one step overshoots the budget by about 1 MB. */
-const INFLATE_STEP_BYTES = 1024;
+const MAX_EXIF_BYTES = 256 * 1024;
+/** The most that one JPEG segment holds. */
+const MAX_XMP_BYTES = 64 * 1024;
+const JPEG_APP1 = 'e1';
+const EXIF_IDENTIFIER = 'Exif\0\0';
+const XMP_IDENTIFIER = 'http://ns.adobe.com/xap/1.0/\0';
+const PNG_XMP_KEYWORD = 'XML:com.adobe.xmp';
+const EXIF_TAG_NAMES = ['UserComment', 'ImageDescription', 'Software', 'Make', 'Model'];
 const USER_COMMENT_HEADER_BYTES = 8;
-
-const TEXT_SEGMENT_TYPES: Record<ImageFormat, string[]> = {
-  jpeg: ['e1'],
-  png: ['tEXt', 'zTXt', 'iTXt', 'eXIf'],
-  webp: ['EXIF', 'XMP '],
-};
-const INCLUDED_TAGS = {
-  png: true,
-  xmp: true,
-  exif: ['UserComment', 'ImageDescription', 'Software', 'Make', 'Model'],
-};
-/** XML parsing is the slow step, and a camera's or an editor's packet has none of these. */
+/** XML parsing is the slow step, and most packets of cameras and editors have none of these. */
 const XMP_DECLARATION_TERMS = /DigitalSourceType|AISystemUsed|AIGC|Job ID/;
-/** ExifReader stops 9 bytes before the end of a JPEG, where image data normally is. */
-const END_PADDING = new Uint8Array(16);
+/** ExifReader recognises a standalone packet by this header, which is optional inside a file. */
+const XMP_PACKET_HEADER = '<?xpacket begin=""?>';
 
-function isIrrelevantXmp({ data }: Segment): boolean {
-  const text = decodeLatin1(data);
-  const isXmp = !text.startsWith('Exif\0') && text.includes('<rdf:RDF');
-  return isXmp && !XMP_DECLARATION_TERMS.test(text);
+function hasIdentifier({ data }: Segment, identifier: string): boolean {
+  return decodeLatin1(data, 0, identifier.length) === identifier;
 }
 
-function selectTextSegments({ format, segments }: Container): Segment[] {
-  const selectedSegments: Segment[] = [];
-  let remainingBytes = METADATA_BUDGET_BYTES;
-  const candidates = segments.filter(({ type }) => TEXT_SEGMENT_TYPES[format].includes(type));
-  for (const segment of candidates.slice(0, MAX_SEGMENT_COUNT)) {
-    if (segment.bytes.length > remainingBytes) continue;
-    remainingBytes -= segment.bytes.length;
-    if (!isIrrelevantXmp(segment)) selectedSegments.push(segment);
-  }
-  return selectedSegments;
+/** Finds a chunk of one of `chunkTypes`, or the APP1 segment with `identifier`, and strips that. */
+function findBlock(segments: Segment[], chunkTypes: string[], identifier: string) {
+  const segment = segments.find((candidate) =>
+    candidate.type === JPEG_APP1
+      ? hasIdentifier(candidate, identifier)
+      : chunkTypes.includes(candidate.type),
+  );
+  return segment?.data.subarray(hasIdentifier(segment, identifier) ? identifier.length : 0);
 }
 
-/** Hermes has no DecompressionStream. Stops soon after `maxOutputLength` bytes. */
-function inflateBounded(input: Uint8Array, { maxOutputLength }: { maxOutputLength: number }) {
-  const parts: Uint8Array[] = [];
-  let outputLength = 0;
-  const stream = new Unzlib((part) => {
-    parts.push(part);
-    outputLength += part.length;
-  });
-  for (let offset = 0; offset < input.length && outputLength < maxOutputLength;) {
-    const end = offset + INFLATE_STEP_BYTES;
-    stream.push(input.subarray(offset, end), end >= input.length);
-    offset = end;
-  }
-  return concatBytes(parts);
-}
-
-function getDescriptions(tags: object = {}): Record<string, string> {
+function getDescriptions(tags: object = {}): TagValues {
   return Object.fromEntries(
     Object.entries(tags).flatMap(([name, tag]) =>
       typeof tag?.description === 'string' ? [[name, tag.description]] : [],
@@ -84,26 +58,41 @@ function decodeUserComment(value: unknown): string {
   return decodeLatin1(Uint8Array.from(value), USER_COMMENT_HEADER_BYTES).replaceAll('\0', '');
 }
 
-/** Parses a copy of the file that holds only its text metadata, within the budget. */
-export async function readTextTags(container: Container): Promise<TextTags> {
-  const segments = selectTextSegments(container);
-  if (segments.length === 0) return { png: {}, exif: {}, xmp: {} };
-
-  const file = concatBytes([
-    container.signature,
-    ...segments.map(({ bytes }) => bytes),
-    END_PADDING,
-  ]);
-  const { pngText, exif, xmp } = await loadTags(file, {
-    async: true,
+function parseExif(block: Uint8Array): TagValues {
+  const { exif } = loadTags(block.subarray(0, MAX_EXIF_BYTES), {
     expanded: true,
-    includeTags: INCLUDED_TAGS,
-    domParser: new DOMParser({ onError: onErrorStopParsing }),
-    decompress: { deflate: inflateBounded, maxDecompressedSize: METADATA_BUDGET_BYTES },
+    includeTags: { exif: EXIF_TAG_NAMES },
   });
+  return { ...getDescriptions(exif), UserComment: decodeUserComment(exif?.UserComment?.value) };
+}
+
+function parseXmp(block: Uint8Array): TagValues {
+  const text = block.length <= MAX_XMP_BYTES ? decodeLatin1(block) : '';
+  if (!XMP_DECLARATION_TERMS.test(text)) return {};
+  const rootElement = block.subarray(text.search(/<[a-z]/i), text.lastIndexOf('>') + 1);
+  const { xmp } = loadTags(concatBytes([encodeUtf8(XMP_PACKET_HEADER), rootElement]), {
+    expanded: true,
+    domParser: new DOMParser({ onError: onErrorStopParsing }),
+  });
+  return getDescriptions(xmp);
+}
+
+/** A missing or broken block has no tags, and does not hide those of the other blocks. */
+function parseBlock(block: Uint8Array | undefined, parse: typeof parseExif): TagValues {
+  try {
+    return block ? parse(block) : {};
+  } catch {
+    return {};
+  }
+}
+
+export function readTextTags({ segments }: Container): TextTags {
+  const pngText = readPngText(segments);
+  const exifBlock = findBlock(segments, ['eXIf', 'EXIF'], EXIF_IDENTIFIER);
+  const xmpBlock = pngText.get(PNG_XMP_KEYWORD) ?? findBlock(segments, ['XMP '], XMP_IDENTIFIER);
   return {
-    png: getDescriptions(pngText),
-    exif: { ...getDescriptions(exif), UserComment: decodeUserComment(exif?.UserComment?.value) },
-    xmp: getDescriptions(xmp),
+    png: Object.fromEntries([...pngText].map(([keyword, value]) => [keyword, decodeLatin1(value)])),
+    exif: parseBlock(exifBlock, parseExif),
+    xmp: parseBlock(xmpBlock, parseXmp),
   };
 }

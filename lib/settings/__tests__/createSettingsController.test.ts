@@ -63,7 +63,7 @@ it('uses the default for a corrupt flag and keeps the others', async () => {
 
   const { getState } = await loadSettings();
 
-  expect(getState().settings).toMatchObject({ overlayX: 1, overlayY: 0.8, onboardingDone: true });
+  expect(getState().settings).toMatchObject({ overlayX: 1, overlayY: 1, onboardingDone: true });
 });
 
 it('reads and writes the flags while the database is unreachable', async () => {
