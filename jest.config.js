@@ -18,8 +18,17 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo/android',
       testMatch: ['**/*.test.tsx'],
+      moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // As in Metro, the sources: Babel finds no gesture worklets in the precompiled files.
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.js'],
     },
   ],
 };
