@@ -1,14 +1,13 @@
 import { Asset } from 'expo-asset';
 
+import classifier from '@/assets/models/classifier.onnx';
+import faceDetector from '@/assets/models/faceDetector.onnx';
+import faceLandmarks from '@/assets/models/faceLandmarks.onnx';
 import type { ModelName, ModelRuntime } from '@/lib/detection/modelRuntime';
 import { createOnnxModel } from '@/lib/detection/onnxModel';
 import { bitmapPixelsModule } from '@/modules/bitmap-pixels';
 
-const MODEL_ASSETS: Record<ModelName, number> = {
-  classifier: require('@/assets/models/classifier.onnx'),
-  faceDetector: require('@/assets/models/faceDetector.onnx'),
-  faceLandmarks: require('@/assets/models/faceLandmarks.onnx'),
-};
+const MODEL_ASSETS: Record<ModelName, number> = { classifier, faceDetector, faceLandmarks };
 
 /** Leaves cores for the JS thread, the capture thread and the app that is being scanned. */
 const THREAD_COUNT = 2;

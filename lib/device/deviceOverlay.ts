@@ -1,11 +1,14 @@
 import type { Overlay, ResultPanel } from '@/lib/overlay/Overlay';
-import { overlayModule, type OverlayFonts } from '@/modules/overlay';
+import { overlayModule, type OverlayResources } from '@/modules/overlay';
 
-/** app/App.tsx loads these families, which registers them with React Native's font manager. */
-const FONTS: OverlayFonts = {
-  regular: 'Inter-Regular',
-  semiBold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
+const RESOURCES: OverlayResources = {
+  // app/App.tsx loads these families, which registers them with React Native's font manager.
+  regularFont: 'Inter-Regular',
+  semiBoldFont: 'Inter-SemiBold',
+  boldFont: 'Inter-Bold',
+  moveUpLabel: 'Move up',
+  moveDownLabel: 'Move down',
+  switchSideLabel: 'Move to the other side',
 };
 
 function setResultPanel(panel: ResultPanel | null): void {
@@ -19,7 +22,7 @@ export const deviceOverlay: Overlay = {
   getPermission: () => overlayModule.getPermission(),
   openPermissionSettings: () => overlayModule.openPermissionSettings(),
   getDisplay: () => overlayModule.getDisplay(),
-  start: (appearance) => overlayModule.start(appearance, FONTS),
+  start: (appearance) => overlayModule.start(appearance, RESOURCES),
   stop: () => overlayModule.stop(),
   show: (layout) => overlayModule.show(layout),
   hide: () => overlayModule.hide(),
