@@ -13,4 +13,9 @@ export interface Model {
 
 export interface ModelRuntime {
   loadModel(name: ModelName): Promise<Model>;
+  /**
+   * Lets pending events, such as Cancel, run between two computations. On the phone it awaits a
+   * native call: timers stop behind another app, and `setImmediate` is only a microtask.
+   */
+  yieldToEventLoop(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
@@ -16,5 +17,6 @@ export function createNodeModelRuntime(threadCount = 2): ModelRuntime {
       });
       return createOnnxModel(session, Tensor);
     },
+    yieldToEventLoop: () => setImmediate(),
   };
 }

@@ -1,0 +1,37 @@
+import { CONTENT_SIDE, TILE_BYTE_LENGTH, TILE_SIDE, type CropViews } from '../cropViews';
+
+/** Two tiles from each row and column of the 3 x 3 grid: all nine take too long without a JIT. */
+export const MEASURED_TILE_INDICES = [0, 1, 3, 5, 7, 8];
+
+/** A square image in the two forms that the classical signals read. */
+export interface Plane {
+  side: number;
+  rgba: Uint8Array;
+  luma: Uint8Array;
+}
+
+export interface CropPlanes {
+  content: Plane;
+  tiles: Plane[];
+}
+
+function createPlane(rgba: Uint8Array, side: number): Plane {
+  const luma = new Uint8Array(side * side);
+  for (let index = 0, offset = 0; index < luma.length; index++, offset += 4) {
+    // Rec. 601 weights, as JPEG uses, in 8-bit fixed point.
+    luma[index] = (77 * rgba[offset] + 150 * rgba[offset + 1] + 29 * rgba[offset + 2] + 128) >> 8;
+  }
+  return { side, rgba, luma };
+}
+
+export function createCropPlanes({ content, tiles }: CropViews): CropPlanes {
+  return {
+    content: createPlane(content, CONTENT_SIDE),
+    tiles: MEASURED_TILE_INDICES.map((index) =>
+      createPlane(
+        tiles.subarray(index * TILE_BYTE_LENGTH, (index + 1) * TILE_BYTE_LENGTH),
+        TILE_SIDE,
+      ),
+    ),
+  };
+}
