@@ -10,6 +10,7 @@ const PROBE_MAX_PIXEL_COUNT = 12_000;
 const MIN_FLAT_PIXEL_SHARE = 0.06;
 /** Height over width, from 16:9 up. A crop of a screenshot needs more evidence. */
 const MIN_PHONE_ASPECT_RATIO = 1.7;
+const MIN_CROPPED_PICTURE_AREA_SHARE = 0.1;
 const MAX_PICTURE_AREA_SHARE = 0.85;
 /** The text of a poster or a meme is larger than that of an interface. */
 const MAX_TEXT_HEIGHT_FRACTION_OF_SHORT_SIDE = 0.06;
@@ -42,7 +43,8 @@ function isScreenshot({ overview, pictures, textLines }: ScreenLayout): boolean 
     interfaceLines.some(({ y }) => y < picture.box.y) &&
     interfaceLines.some(({ y }) => y > picture.box.y);
   if (overview.height < MIN_PHONE_ASPECT_RATIO * overview.width) {
-    return hasStraightEdges && isSurroundedByText;
+    const isLarge = getArea(picture.box) >= MIN_CROPPED_PICTURE_AREA_SHARE * getArea(overview);
+    return isLarge && hasStraightEdges && isSurroundedByText;
   }
   return (
     isSurroundedByText || (hasStraightEdges && interfaceLines.length >= MIN_PHONE_TEXT_LINE_COUNT)

@@ -12,6 +12,8 @@ const FLAT_TOLERANCE_LEVELS = 2;
 const WALLPAPER_TOLERANCE_LEVELS = 13;
 const MIN_WALLPAPER_WIDTH_FRACTION = 0.9;
 const MIN_WALLPAPER_TEXT_LINE_COUNT = 3;
+/** A smooth full-screen video also has even margins, and up to this many lines of text on it. */
+const MAX_CAPTION_LINE_COUNT = 5;
 /** A mask that spans this much of the screen's width or height is a system bar. */
 const MIN_SYSTEM_BAR_FRACTION = 0.95;
 
@@ -59,9 +61,13 @@ export function searchOverview(overview: LumaPlane): PictureSearch {
   const tolerant = findPictures(overview, WALLPAPER_TOLERANCE_LEVELS);
   const isInSuspect = ({ box }: { box: Rectangle }): boolean =>
     suspects.some((suspect) => getIntersection(suspect.box, box));
+  const textLineCount = tolerant.textLines.filter(isInSuspect).length;
+  const arePicturesFramed = tolerant.pictures
+    .filter(isInSuspect)
+    .every(({ straightSideCount }) => straightSideCount > 0);
   const isChat =
-    tolerant.textLines.filter(isInSuspect).length >= MIN_WALLPAPER_TEXT_LINE_COUNT &&
-    tolerant.pictures.filter(isInSuspect).every(({ straightSideCount }) => straightSideCount > 0);
+    textLineCount > MAX_CAPTION_LINE_COUNT ||
+    (textLineCount >= MIN_WALLPAPER_TEXT_LINE_COUNT && arePicturesFramed);
   return isChat ? tolerant : strict;
 }
 

@@ -1,0 +1,71 @@
+// Measures how often each quality flag is raised for the images of a labels CSV, as stored and after
+// known degradations.
+import { readFile } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+
+import sharp from 'sharp';
+
+import { getBounds, getShortSide, type ImageSource } from '@/lib/detection/image';
+import { measureQuality } from '@/lib/detection/quality/measureQuality';
+import { MIN_SHORT_SIDE_PX } from '@/lib/detection/quality/upscaling';
+import { limitPerSource, readLabels } from '@/scripts/evaluation/labels';
+import { sharpDecoder } from '@/scripts/node/sharpImage';
+
+import { RateTable } from './RateTable';
+import { PHONE_SCREEN } from './ScreenCanvas';
+
+const USAGE = 'usage: npm run evaluate:quality -- LABELS.csv [--per-source 10]';
+/** Each copy's largest short side in pixels, and its JPEG quality. */
+const COPIES = [
+  [512, 75],
+  [512, 60],
+  [512, 45],
+  [512, 25],
+  [512, 10],
+  [320, 85],
+  [240, 85],
+  [200, 85],
+  [128, 85],
+];
+
+/** Measures `image` as a shared file and as shown across the width of a phone's screen. */
+async function measureImage(name: string, image: ImageSource, rates: RateTable): Promise<void> {
+  const { width } = PHONE_SCREEN;
+  const height = Math.ceil((width * image.height) / image.width);
+  const shownImage = await image.extractRegion(getBounds(image), { width, height });
+  for (const [view, source] of Object.entries({ file: image, screen: shownImage })) {
+    const flag = await measureQuality(source, getBounds(source));
+    rates.addTrial(`${view}, ${name}: lowRes`, flag === 'lowRes');
+    rates.addTrial(`${view}, ${name}: compressed`, flag === 'compressed');
+  }
+}
+
+async function runEvaluation(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { 'per-source': { type: 'string', default: '10' } },
+  });
+  const imagesPerSource = Number(values['per-source']);
+  if (positionals.length !== 1 || !Number.isInteger(imagesPerSource)) throw new Error(USAGE);
+
+  const rates = new RateTable();
+  for (const { path } of limitPerSource(readLabels(positionals[0]), imagesPerSource)) {
+    const bytes = await readFile(path);
+    const original = await sharpDecoder.decode(bytes);
+    if (getShortSide(original) < MIN_SHORT_SIDE_PX) continue;
+    await measureImage('original', original, rates);
+    for (const [shortSide, quality] of COPIES) {
+      const copy = await sharp(bytes, { autoOrient: true })
+        .resize(shortSide, shortSide, { fit: 'outside', withoutEnlargement: true })
+        .jpeg({ quality, optimiseCoding: false })
+        .toBuffer();
+      await measureImage(`${shortSide} px JPEG ${quality}`, await sharpDecoder.decode(copy), rates);
+    }
+  }
+  console.log(rates.formatRows());
+}
+
+runEvaluation().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
