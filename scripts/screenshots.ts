@@ -31,20 +31,27 @@ async function main(): Promise<void> {
   });
   if (values.help) return console.log(USAGE);
 
-  const jobs = DISPLAYS.flatMap((display) =>
-    Object.keys(SCENARIOS).map((name) => ({ display, name, label: `${display.name}/${name}` })),
-  ).filter(({ label }) => filters.length === 0 || filters.some((text) => label.includes(text)));
+  const isSelected = (label: string): boolean =>
+    filters.length === 0 || filters.some((filter) => label.includes(filter));
+  const jobs = Object.keys(SCENARIOS)
+    .map((name) => ({
+      name,
+      displays: DISPLAYS.filter((display) => isSelected(`${display.name}/${name}`)),
+    }))
+    .filter(({ displays }) => displays.length > 0);
   if (jobs.length === 0) throw new Error(`no scenario matches ${filters.join(', ')}\n\n${USAGE}`);
 
   console.log('Building the preview');
   const server = await servePreview(await buildPreview(BUILD_DIRECTORY));
   const browser = await launchChromium();
   try {
-    for (const [index, { display, name, label }] of jobs.entries()) {
-      console.log(`${index + 1}/${jobs.length} ${label}`);
-      const outputPath = path.join(OUTPUT_DIRECTORY, `${label}.png`);
-      await mkdir(path.dirname(outputPath), { recursive: true });
-      await writeFile(outputPath, await captureScenario(browser, server.url, name, display));
+    for (const [index, { name, displays }] of jobs.entries()) {
+      console.log(`${index + 1}/${jobs.length} ${name}`);
+      for await (const { display, png } of captureScenario(browser, server.url, name, displays)) {
+        const directory = path.join(OUTPUT_DIRECTORY, display.name);
+        await mkdir(directory, { recursive: true });
+        await writeFile(path.join(directory, `${name}.png`), png);
+      }
     }
   } finally {
     await browser.close();

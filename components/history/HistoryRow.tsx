@@ -57,8 +57,9 @@ export const HistoryRow = memo(function HistoryRow({
   const [isSwiped, setIsSwiped] = useState(false);
 
   function handlePress(): void {
-    if (isSwiped) swipeable.current?.close();
-    else if (entry.record) onOpen(entry.id);
+    // Swipeable closes an open row itself when it is tapped.
+    if (isSwiped) return;
+    if (entry.record) onOpen(entry.id);
     else swipeable.current?.openRight();
   }
 

@@ -46,7 +46,7 @@ export function LastScan(): ReactElement {
   return (
     <Card style={styles.placeholder}>
       <IconHalo name={isLocked ? 'lock-closed-outline' : 'eye-outline'} />
-      <Text color={colors.secondaryText} isCentered>
+      <Text color={colors.secondaryText} isCentered style={styles.message}>
         {isEmpty ? 'No scans yet' : absenceReason} — {NEXT_STEP}
       </Text>
     </Card>
@@ -59,8 +59,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 168,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xl,
   },
+  message: { maxWidth: 256 },
 });

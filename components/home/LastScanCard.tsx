@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ThumbnailImage } from '@/components/result/ThumbnailImage';
-import { VerdictLabel } from '@/components/result/VerdictLabel';
+import { VerdictHeadline } from '@/components/result/VerdictHeadline';
 import { VerdictScale } from '@/components/result/VerdictScale';
 import { VerdictSurface } from '@/components/result/VerdictSurface';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { colors, radius, spacing } from '@/components/ui/theme';
+import { colors } from '@/components/ui/theme';
 import { useCurrentDate } from '@/components/useCurrentDate';
 import { formatAge } from '@/lib/presentation/dateText';
-import { describeVerdict, formatPercent } from '@/lib/presentation/verdictText';
+import { describeVerdict } from '@/lib/presentation/verdictText';
 import type { LastItem } from '@/lib/scan/scanState';
 
 interface LastScanCardProps extends LastItem {
@@ -25,21 +26,24 @@ export function LastScanCard({ record, thumbnail, onPress }: LastScanCardProps):
       onPress={onPress}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <VerdictSurface verdict={record.verdict}>
-        <View style={styles.summary}>
-          <View style={styles.texts}>
+      <VerdictSurface
+        verdict={record.verdict}
+        cover={thumbnail && <ThumbnailImage thumbnail={thumbnail} style={styles.thumbnail} />}
+      >
+        <View importantForAccessibility="no-hide-descendants" style={styles.summary}>
+          <View style={styles.captionLine}>
             <Text variant="caption" color={colors.secondaryText}>
               Last scan · {age}
             </Text>
-            <VerdictLabel verdict={record.verdict} />
-            <Text>
-              {record.confidence === null
-                ? record.directionNote
-                : `${formatPercent(record.confidence)} confidence`}
-            </Text>
+            <Icon name="chevron-forward" size={18} color={colors.mutedText} />
           </View>
-          {thumbnail && <ThumbnailImage thumbnail={thumbnail} style={styles.thumbnail} />}
+          <VerdictHeadline record={record} />
         </View>
+        {record.verdict === 'UNSCANNABLE' && (
+          <Text variant="callout" color={colors.secondaryText}>
+            {record.directionNote}
+          </Text>
+        )}
         <VerdictScale record={record} />
       </VerdictSurface>
     </Pressable>
@@ -48,12 +52,7 @@ export function LastScanCard({ record, thumbnail, onPress }: LastScanCardProps):
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.75 },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  texts: { flexShrink: 1, gap: 2 },
-  thumbnail: { width: 76, height: 76, borderRadius: radius.banner },
+  thumbnail: { width: '100%', aspectRatio: 2.8 },
+  summary: { gap: 2 },
+  captionLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -46,7 +46,7 @@ export function VerdictScale({ record }: { record: ScanRecord }): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  scale: { gap: spacing.xs },
+  scale: { gap: spacing.xs, marginTop: 2 },
   bands: { flexDirection: 'row', alignItems: 'center', gap: 3, height: MARKER_SIZE },
   band: { flex: 1, height: 8, borderRadius: radius.pill },
   inactiveBand: { opacity: 0.26 },

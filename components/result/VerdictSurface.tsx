@@ -28,5 +28,5 @@ export function VerdictSurface({ verdict, cover, children }: VerdictSurfaceProps
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1 },
-  body: { gap: spacing.md, padding: spacing.lg },
+  body: { gap: spacing.sm, padding: spacing.lg },
 });

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { applyOpacity, colors, MIN_TOUCH_TARGET, radius, spacing } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface BannerProps {
   text: string;
@@ -19,9 +20,10 @@ export function Banner({
   color = colors.warning,
   action,
 }: BannerProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.banner, { backgroundColor: applyOpacity(color, 0.12) }]}>
-      <Icon name={icon} color={color} />
+      {!isTextLarge && <Icon name={icon} color={color} />}
       <Text variant="caption" style={styles.text}>
         {text}
       </Text>

@@ -45,8 +45,7 @@ const styles = StyleSheet.create({
   filled: {
     flexGrow: 1,
     minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.button,
   },
   primary: { backgroundColor: colors.button },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 import { colors, spacing } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ExplanationProps {
   icon: IconName;
@@ -14,9 +15,10 @@ interface ExplanationProps {
 
 /** A titled paragraph of a sheet. */
 export function Explanation({ icon, color, title, text }: ExplanationProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible style={styles.row}>
-      <IconTile name={icon} color={color} />
+      {!isTextLarge && <IconTile name={icon} color={color} />}
       <View style={styles.texts}>
         <Text variant="calloutStrong">{title}</Text>
         <Text variant="callout" color={colors.secondaryText}>

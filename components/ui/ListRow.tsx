@@ -5,6 +5,7 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { selectStyles } from './selectStyles';
 import { Text } from './Text';
 import { colors, spacing, translucentColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   icon?: IconName;
@@ -29,27 +30,33 @@ export function ListRow({
   accessory,
   ...pressableProps
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const valueText = value && (
+    <Text variant="callout" color={valueColor}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {icon && <IconTile name={icon} color={iconColor} />}
+      {icon && !isTextLarge && <IconTile name={icon} color={iconColor} />}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text variant="label" color={titleColor}>
-            {title}
-          </Text>
-          {value && (
-            <Text variant="callout" color={valueColor}>
-              {value}
-            </Text>
-          )}
-        </View>
+        <Text variant="label" color={titleColor}>
+          {title}
+        </Text>
+        {isTextLarge && valueText}
         {subtitle && (
           <Text variant="caption" color={colors.mutedText}>
             {subtitle}
           </Text>
         )}
       </View>
+      {!isTextLarge && valueText}
     </>
+  );
+  const chevron = !isTextLarge && (
+    <View style={styles.chevron}>
+      <Icon name="chevron-forward" size={18} color={colors.mutedText} />
+    </View>
   );
 
   if (!pressableProps.onPress) {
@@ -66,7 +73,7 @@ export function ListRow({
       {...pressableProps}
     >
       {content}
-      {accessory ?? <Icon name="chevron-forward" size={18} color={colors.mutedText} />}
+      {accessory ?? chevron}
     </Pressable>
   );
 }
@@ -82,11 +89,5 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: translucentColors.pressed },
   texts: { flex: 1, gap: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  chevron: { marginHorizontal: -spacing.xs },
 });

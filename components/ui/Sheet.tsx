@@ -72,7 +72,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
               {subtitle}
             </Text>
           )}
-          {children}
+          <View style={styles.body}>{children}</View>
         </ScrollView>
       </Animated.View>
     </View>
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  body: { gap: spacing.lg, paddingTop: spacing.sm },
 });

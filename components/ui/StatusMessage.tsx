@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingBottom: spacing.xxl,
   },
-  texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
+  texts: { width: '100%', maxWidth: 348, gap: spacing.sm },
   actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.sm },
 });

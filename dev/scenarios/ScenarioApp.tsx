@@ -4,6 +4,7 @@ import { App } from '@/app/App';
 import type { Services } from '@/lib/services';
 
 import { createScenarioServices } from './createScenarioServices';
+import { emulateFontScale } from './emulateFontScale';
 import { SCENARIOS } from './scenarios';
 
 export function ScenarioApp({ name }: { name: string }): ReactElement | null {
@@ -13,6 +14,7 @@ export function ScenarioApp({ name }: { name: string }): ReactElement | null {
   }
   const [services, setServices] = useState<Services | null>(null);
   useEffect(() => {
+    emulateFontScale();
     void createScenarioServices(scenario).then(setServices);
   }, [scenario]);
   return services && <App services={services} />;

@@ -18,16 +18,16 @@ const SWIPE_DISTANCE_PX = 130;
 function scaleText(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(
     ([scale, maxFontSize]) => {
-      const elements = document.querySelectorAll<HTMLElement>(
-        '#root [dir=auto]:not([data-scaled])',
-      );
-      for (const element of elements) {
+      document.documentElement.dataset.fontScale = String(scale);
+      window.visualViewport?.dispatchEvent(new Event('resize'));
+      for (const element of document.querySelectorAll<HTMLElement>('#root [dir=auto]')) {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         if (!fontFamily.includes('Inter')) continue;
-        const factor = Math.min(scale, Math.max(1, maxFontSize / parseFloat(fontSize)));
-        element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
-        element.dataset.scaled = '';
+        const baseFontSize = parseFloat((element.dataset.fontSize ??= fontSize));
+        const baseLineHeight = parseFloat((element.dataset.lineHeight ??= lineHeight));
+        const factor = Math.min(scale, Math.max(1, maxFontSize / baseFontSize));
+        element.style.fontSize = `${baseFontSize * factor}px`;
+        element.style.lineHeight = `${baseLineHeight * factor}px`;
       }
     },
     [fontScale, MAX_SCALED_FONT_SIZE],
@@ -60,15 +60,16 @@ async function waitUntilPainted(page: Page): Promise<void> {
   await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
-/** Resolves to a PNG of the scenario `name`. Rejects when the page throws. */
-export async function captureScenario(
+/** Opens the scenario `name` once and yields a PNG for each display. Throws when the page does. */
+export async function* captureScenario(
   browser: Browser,
   serverUrl: string,
   name: string,
-  { width, height, fontScale }: Display,
-): Promise<Buffer> {
+  displays: Display[],
+): AsyncGenerator<{ display: Display; png: Buffer }> {
+  const { steps = [] } = SCENARIOS[name];
   const page = await browser.newPage({
-    viewport: { width, height },
+    viewport: displays[0],
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
     locale: 'en-GB',
@@ -79,16 +80,18 @@ export async function captureScenario(
     page.on('pageerror', (error) => pageErrors.push(error));
     await page.clock.setSystemTime(CLOCK_TIME);
     await page.goto(`${serverUrl}/?scenario=${name}`);
-
-    for (const step of [null, ...(SCENARIOS[name].steps ?? [])]) {
-      if (step) await runStep(page, step);
-      await waitUntilPainted(page);
-      await scaleText(page, fontScale);
-    }
+    await waitUntilPainted(page);
+    for (const step of steps) await runStep(page, step);
     await page.waitForLoadState('networkidle');
-    await scaleText(page, fontScale);
-    if (pageErrors.length > 0) throw new AggregateError(pageErrors, `scenario "${name}" threw`);
-    return await page.screenshot({ animations: 'disabled' });
+
+    for (const display of displays) {
+      await page.setViewportSize(display);
+      await scaleText(page, display.fontScale);
+      await waitUntilPainted(page);
+      for (const step of steps) if ('scrollTo' in step) await runStep(page, step);
+      if (pageErrors.length > 0) throw new AggregateError(pageErrors, `scenario "${name}" threw`);
+      yield { display, png: await page.screenshot({ animations: 'disabled' }) };
+    }
   } finally {
     await page.close();
   }
