@@ -52,7 +52,8 @@ function getDescriptions(tags: object = {}): TagValues {
 }
 
 /** Generators write UTF-16 of either byte order, and only ASCII is matched, so zeros are dropped. */
-function decodeUserComment(value: unknown): string {
+function decodeUserComment(tag: unknown): string {
+  const value = (tag as { value?: unknown } | undefined)?.value;
   if (!Array.isArray(value)) return '';
   if (typeof value[0] === 'string') return value.join('');
   return decodeLatin1(Uint8Array.from(value), USER_COMMENT_HEADER_BYTES).replaceAll('\0', '');
@@ -63,7 +64,7 @@ function parseExif(block: Uint8Array): TagValues {
     expanded: true,
     includeTags: { exif: EXIF_TAG_NAMES },
   });
-  return { ...getDescriptions(exif), UserComment: decodeUserComment(exif?.UserComment?.value) };
+  return { ...getDescriptions(exif), UserComment: decodeUserComment(exif?.UserComment) };
 }
 
 function parseXmp(block: Uint8Array): TagValues {
