@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
@@ -18,9 +18,9 @@ const SCRIM_OVERHANG_DP = 100;
 interface DismissZoneProps {
   layout: BubbleLayout;
   /** From 0 (hidden) to 1 (the bubble is being dragged). */
-  visibility: SharedValue<number>;
+  visibility: DerivedValue<number>;
   /** From 0 to 1 (the bubble is held on the target). */
-  attraction: SharedValue<number>;
+  attraction: DerivedValue<number>;
 }
 
 export function DismissZone({ layout, visibility, attraction }: DismissZoneProps): ReactElement {

@@ -1,8 +1,9 @@
-import { useCallback, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useIsForeground } from '@/components/ServicesContext';
 import type { Size } from '@/lib/detection/image';
 import { getBubbleLayout } from '@/lib/overlay/geometry';
 import type { Services } from '@/lib/services';
@@ -10,18 +11,15 @@ import type { Services } from '@/lib/services';
 import { DraggableBubble } from './DraggableBubble';
 
 interface FloatingEyeProps {
-  services: Pick<Services, 'overlay' | 'settings' | 'lifecycle'>;
+  services: Pick<Services, 'overlay' | 'settings'>;
 }
 
 /** The bubble inside Askance. In the background the native bubble takes its position. */
 export function FloatingEye({ services }: FloatingEyeProps): ReactElement {
-  const { overlay, settings, lifecycle } = services;
+  const { overlay, settings } = services;
   const isActive = useStore(overlay.store, (state) => state.isActive);
   const { overlayX, overlayY } = useStore(settings.store, (state) => state.settings);
-  const isForeground = useSyncExternalStore(
-    useCallback((onChange) => lifecycle.addForegroundListener(onChange), [lifecycle]),
-    () => lifecycle.isForeground(),
-  );
+  const isForeground = useIsForeground();
 
   const windowSize = useWindowDimensions();
   const [layerSize, setLayerSize] = useState<Size | null>(null);

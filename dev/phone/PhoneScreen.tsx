@@ -12,6 +12,7 @@ import { createPhotoPost } from './feed/feedPost';
 import { OverlayWindows } from './overlay/OverlayWindows';
 import { SystemBars } from './system/SystemBars';
 import { SystemDialogs } from './system/SystemDialogs';
+import { useTouchSlop } from './useTouchSlop';
 
 let phoneStart: Promise<Phone> | undefined;
 
@@ -27,10 +28,11 @@ export function PhoneScreen(): ReactElement {
   const { isForeground } = useStore(phone.lifecycle.store);
   const post = useStore(phone.system, (state) => state.post);
   const isSettingOpen = useStore(phone.overlay.store, (state) => state.isPermissionSettingOpen);
+  const touchHandlers = useTouchSlop();
 
   return (
     <>
-      <div className="askance" inert={!isForeground} aria-hidden={!isForeground}>
+      <div className="askance" inert={!isForeground} aria-hidden={!isForeground} {...touchHandlers}>
         <App services={phone.services} />
       </div>
       <div className="system-layer">

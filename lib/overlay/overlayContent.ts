@@ -57,7 +57,7 @@ export function createResultPanel(
 
   const { verdict, confidence, depth, directionNote } = outcome.record;
   const subtitleParts = [
-    confidence !== null && `${formatPercent(confidence)} confidence`,
+    confidence === null ? 'No score' : `${formatPercent(confidence)} confidence`,
     depth,
     !outcome.isSaved && HISTORY_UNAVAILABLE_TEXT,
   ];

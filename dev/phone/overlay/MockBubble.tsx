@@ -8,8 +8,8 @@ import { clampPoint, isInDismissZone } from '@/lib/overlay/geometry';
 import type { BubbleLayout } from '@/lib/overlay/Overlay';
 
 import type { FakeOverlay } from '../../fakes/FakeOverlay';
+import { TOUCH_SLOP_DP } from '../useTouchSlop';
 
-const TOUCH_SLOP_DP = 6;
 /** A pointer that has rested this long before its release has no velocity. */
 const FLING_TIMEOUT_MS = 80;
 const NO_VELOCITY: Point = { x: 0, y: 0 };
@@ -34,8 +34,8 @@ export function MockBubble({ overlay, layout, label }: MockBubbleProps): ReactEl
   const drag = touch?.isDrag ? touch : null;
   const isDragging = drag !== null;
   const isOverZone = isDragging && isInDismissZone(drag.pointer, layout);
-  const visibility = useDerivedValue(() => withTiming(isDragging ? 1 : 0));
-  const attraction = useDerivedValue(() => withTiming(isOverZone ? 1 : 0));
+  const visibility = useDerivedValue<number>(() => withTiming(isDragging ? 1 : 0));
+  const attraction = useDerivedValue<number>(() => withTiming(isOverZone ? 1 : 0));
   const freePosition = drag ? clampPoint(drag.pointer, layout.dragBounds) : layout.position;
   const position = isOverZone ? layout.dismissTarget : freePosition;
 

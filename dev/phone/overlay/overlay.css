@@ -26,18 +26,18 @@
 .overlay-panel,
 .overlay-toast {
   position: absolute;
-  bottom: calc(var(--inset-bottom) + 12px);
   border: 1px solid var(--border);
   background: var(--card);
   box-shadow: 0 8px 28px #0006;
 }
 
 .overlay-pill {
+  top: calc(var(--inset-top) + 4px);
   left: 50%;
   display: flex;
   align-items: center;
   gap: 12px;
-  width: 288px;
+  width: 300px;
   padding: 6px 6px 6px 12px;
   translate: -50%;
   border-radius: 999px;
@@ -72,7 +72,7 @@
 }
 
 .overlay-toast {
-  bottom: calc(var(--inset-bottom) + 72px);
+  bottom: calc(var(--inset-bottom) + 48px);
   left: 50%;
   padding: 13px 20px;
   translate: -50%;
@@ -82,7 +82,7 @@
 }
 
 .overlay-panel {
-  inset-inline: 12px;
+  inset: auto 12px calc(var(--inset-bottom) + 12px);
   display: grid;
   gap: 14px;
   padding: 16px;

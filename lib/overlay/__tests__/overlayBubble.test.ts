@@ -160,6 +160,7 @@ describe('the native bubble', () => {
   });
 
   it('turns the eye off after a drop in the dismiss zone, and keeps its position', async () => {
+    phone.services.overlay.savePosition({ x: 1, y: 0.8 });
     await showNativeBubble();
     const position = { x: 206, y: 850 };
 
@@ -170,6 +171,7 @@ describe('the native bubble', () => {
   });
 
   it('stays on its edge, inside the new safe area, after a rotation', async () => {
+    phone.services.overlay.savePosition({ x: 1, y: 0.8 });
     await showNativeBubble();
     const insets = { top: 24, right: 48, bottom: 0, left: 0 };
 

@@ -142,7 +142,7 @@ describe('the result panel', () => {
 
     expect(getWindows().panel).toMatchObject({
       title: 'UNSCANNABLE',
-      subtitle: 'STANDARD',
+      subtitle: 'No score · STANDARD',
       note: 'This content blocks capture',
       scalePosition: null,
     });

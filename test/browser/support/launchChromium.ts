@@ -6,7 +6,7 @@ import { chromium, type Browser } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => existsSync(candidate));

@@ -1,0 +1,79 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { parse } from 'csv-parse/sync';
+
+import { PROJECT_DIRECTORY } from './support/buildPreview';
+import { SCORED_VERDICT, type PreviewPage } from './support/PreviewPage';
+import { setUpPreview } from './support/setUpPreview';
+
+const CORPUS_DIRECTORY = path.resolve(
+  PROJECT_DIRECTORY,
+  process.env.CORPUS_DIRECTORY ?? '../shared/corpus',
+);
+const FORMATS_TIMEOUT_MS = 900_000;
+const testWithCorpus = existsSync(CORPUS_DIRECTORY) ? test : test.skip;
+
+const { openHome } = setUpPreview();
+
+/** Resolves to the outcome on screen, in the terms of formats/expected.csv. */
+async function readOutcome(preview: PreviewPage): Promise<Record<string, string>> {
+  await preview.getButton('Done').waitFor();
+  const counts = {
+    verdict: await preview.phone.getByRole('heading', { name: SCORED_VERDICT }).count(),
+    unsupported: await preview.getText('Unsupported file').count(),
+    tooSmall: await preview.getText('Image too small').count(),
+  };
+  return {
+    outcome: Object.entries(counts).find(([, count]) => count > 0)?.[0] ?? 'other',
+    declares_ai: String((await preview.getText('File says: made with AI').count()) > 0),
+  };
+}
+
+testWithCorpus(
+  'every file of formats/expected.csv has its expected outcome',
+  async () => {
+    const directory = path.join(CORPUS_DIRECTORY, 'formats');
+    const rows = parse<Record<string, string>>(readFileSync(path.join(directory, 'expected.csv')), {
+      columns: true,
+    });
+    const preview = await openHome();
+    const outcomes = [];
+
+    for (const row of rows) {
+      await preview.shareFile(path.join(directory, row.path));
+      outcomes.push({ ...row, ...(await readOutcome(preview)) });
+      await preview.pressButton('Done');
+    }
+
+    expect(rows.length).toBeGreaterThan(0);
+    expect(outcomes).toEqual(rows);
+  },
+  FORMATS_TIMEOUT_MS,
+);
+
+testWithCorpus(
+  'check 4: DEEP counts to 32/32 on a face video and scores the video signals',
+  async () => {
+    const preview = await openHome();
+    await preview.pressPanelButton('Turn the eye on');
+    await preview.phone.getByRole('radio', { name: /DEEP/ }).click();
+    await preview.postFile(path.join(CORPUS_DIRECTORY, 'clips', 'safl-celebdf-real-1.mp4'));
+    // The last count can show too briefly for polling, so the page records each one.
+    const countTexts = await preview.phone.locator('body').evaluateHandle(() => {
+      const texts: string[] = [];
+      window.phone?.overlay.store.subscribe(({ pill }) => pill && texts.push(pill.countText));
+      return texts;
+    });
+
+    await preview.startScreenScan();
+    await preview.pressButton('See full result');
+
+    expect(await preview.readVerdict()).toMatch(SCORED_VERDICT);
+    expect(await countTexts.jsonValue()).toEqual(
+      expect.arrayContaining(['1/32', '16/32', '32/32']),
+    );
+    const videoScores = preview.getButton(/^(Heartbeat|Texture motion|Blinking), [01]\.\d\d$/);
+    expect(await videoScores.count()).toBe(3);
+  },
+);
