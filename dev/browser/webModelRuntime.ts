@@ -1,6 +1,9 @@
 import { Asset } from 'expo-asset';
 import type * as OnnxRuntime from 'onnxruntime-common';
 
+import classifier from '@/assets/models/classifier.onnx';
+import faceDetector from '@/assets/models/faceDetector.onnx';
+import faceLandmarks from '@/assets/models/faceLandmarks.onnx';
 import type { ModelName, ModelRuntime } from '@/lib/detection/modelRuntime';
 import { createOnnxModel } from '@/lib/detection/onnxModel';
 
@@ -10,11 +13,7 @@ declare global {
   }
 }
 
-const MODEL_ASSETS: Record<ModelName, number> = {
-  classifier: require('@/assets/models/classifier.onnx'),
-  faceDetector: require('@/assets/models/faceDetector.onnx'),
-  faceLandmarks: require('@/assets/models/faceLandmarks.onnx'),
-};
+const MODEL_ASSETS: Record<ModelName, number> = { classifier, faceDetector, faceLandmarks };
 
 async function loadOnnxRuntime(): Promise<typeof OnnxRuntime> {
   const baseUrl = new URL('/ort/', window.location.href).href;
