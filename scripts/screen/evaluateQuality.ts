@@ -18,12 +18,8 @@ const USAGE = 'usage: npm run evaluate:quality -- LABELS.csv [--per-source 10]';
 /** Each copy's largest short side in pixels, and its JPEG quality. */
 const COPIES = [
   [512, 75],
-  [512, 60],
   [512, 45],
-  [512, 25],
-  [512, 10],
-  [320, 85],
-  [240, 85],
+  [512, 20],
   [200, 85],
   [128, 85],
 ];

@@ -1,5 +1,5 @@
 import { getShortSide, type Rectangle } from '../image';
-import { findBlankRegion, getBlackShare, isUniform } from './findBlankRegion';
+import { findBlankRegion, getBlackShare, isUniform, MIN_PLAYER_BLACK_SHARE } from './findBlankRegion';
 import { findContentRegion, MIN_MOVING_SHARE, readPreview } from './findContentRegion';
 import { getChangedShare, type LumaPlane } from './lumaPlane';
 import {
@@ -27,7 +27,6 @@ const EDGE_TOLERANCE_PX = 2;
 const MAX_SAME_PICTURE_DIFFERENCE_LEVELS = 24;
 /** Prominence only decides between pictures that do not overlap the previous region. */
 const PROMINENCE_WEIGHT = 0.01;
-const MIN_BLANK_BLACK_SHARE = 0.88;
 
 export type Observation =
   | { kind: 'new'; region: Rectangle } // pixels of the picture that no earlier frame showed
@@ -92,7 +91,7 @@ export class ContentTracker {
 
   /** A night scene is largely black from the start, so it has to turn blacker still. */
   private isBlank(content: LumaPlane): boolean {
-    const minBlackShare = Math.max(MIN_BLANK_BLACK_SHARE, (1 + this.initialBlackShare) / 2);
+    const minBlackShare = Math.max(MIN_PLAYER_BLACK_SHARE, (1 + this.initialBlackShare) / 2);
     return isUniform(content) || getBlackShare(content) >= minBlackShare;
   }
 

@@ -16,7 +16,7 @@ import {
 const BLANK_TOLERANCE_LEVELS = 2;
 const MIN_UNIFORM_SHARE = 0.995;
 /** The rest is left for controls and subtitles. */
-const MIN_PLAYER_BLACK_SHARE = 0.8;
+export const MIN_PLAYER_BLACK_SHARE = 0.8;
 const MIN_LINE_BLACK_SHARE = 0.3;
 /** A seek bar or a line of subtitles interrupts the black lines for at most this distance. */
 const MAX_GAP_FRACTION_OF_SHORT_SIDE = 0.05;

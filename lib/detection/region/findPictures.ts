@@ -76,6 +76,8 @@ function getStraightEdgeLuma(surface: Surface, box: Rectangle, side: Side): numb
 }
 
 function isBesideMargin(surface: Surface, box: Rectangle, side: Side): boolean {
+  // A strip that is too thin for a picture is the lit ground of a night scene, not all of it.
+  if (getShortSide(box) < getMinPictureSide(surface.plane)) return false;
   if (getStraightEdgeLuma(surface, box, side) === null) return false;
   const nearLuma = getOuterLuma(surface, box, side, EDGE_DEPTH_PX);
   const farLine = getOuterLine(surface, box, side, MARGIN_DEPTH_PX);

@@ -8,8 +8,8 @@ const MIN_SCREENSHOT_SHORT_SIDE_PX = 320;
 const PROBE_SHORT_SIDE_PX = 48;
 const PROBE_MAX_PIXEL_COUNT = 12_000;
 const MIN_FLAT_PIXEL_SHARE = 0.06;
-/** Height over width, from 16:9 up. A crop of a screenshot needs more evidence. */
-const MIN_PHONE_ASPECT_RATIO = 1.7;
+/** A 16:9 screen without its system bars. A squarer image needs more evidence. */
+const MIN_PHONE_ASPECT_RATIO = 1.58;
 const MIN_CROPPED_PICTURE_AREA_SHARE = 0.1;
 const MAX_PICTURE_AREA_SHARE = 0.85;
 /** The text of a poster or a meme is larger than that of an interface. */
