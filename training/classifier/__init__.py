@@ -1,0 +1,1 @@
+"""Sample cache, training and export of the primary classifier."""

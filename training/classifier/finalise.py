@@ -1,0 +1,66 @@
+"""Turn a training run into a checkpoint: float16 branches, and their fusion fitted on tuning.
+
+Prints single-crop AUC on the tuning cache per condition, and the mean logit per source.
+"""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+import torch
+from numpy.typing import NDArray
+from sklearn.linear_model import LogisticRegression
+from sklearn.metrics import roc_auc_score
+
+from classifier.cache import Sample, SampleCache
+from classifier.model import BRANCH_TYPES
+from classifier.scoring import score_cache
+
+
+def convert_kernels_to_half(state: dict[str, torch.Tensor]) -> dict[str, torch.Tensor]:
+    """Halve the size; batch normalisation statistics need the range of float32."""
+    return {key: value.half() if value.dim() == 4 else value for key, value in state.items()}
+
+
+def print_report(samples: list[Sample], logits: dict[str, NDArray[np.float32]]) -> None:
+    is_ai = np.array([sample["label"] == "ai" for sample in samples])
+    conditions = np.array([sample["condition"] for sample in samples])
+    sources = np.array([sample["source"] for sample in samples])
+    for condition in np.unique(conditions):
+        mask = conditions == condition
+        scores = [f"{n}={roc_auc_score(is_ai[mask], v[mask]):.3f}" for n, v in logits.items()]
+        print(f"AUC {condition}:", *scores)
+    for source in np.unique(sources):
+        means = [
+            f"{name}={values[sources == source].mean():+.2f}" for name, values in logits.items()
+        ]
+        print(f"mean logit {source}:", *means)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("data_directory", type=Path)
+    parser.add_argument("run_directory", type=Path)
+    parser.add_argument("checkpoint_directory", type=Path)
+    arguments = parser.parse_args()
+    arguments.checkpoint_directory.mkdir(parents=True, exist_ok=True)
+    cache = SampleCache(arguments.data_directory / "cache/tuning")
+    logits = {}
+    for name, branch_type in BRANCH_TYPES.items():
+        state = convert_kernels_to_half(torch.load(arguments.run_directory / f"{name}.pt"))
+        torch.save(state, arguments.checkpoint_directory / f"{name}.pt")
+        branch = branch_type()
+        branch.load_state_dict(state)
+        logits[name] = score_cache(branch, cache)
+
+    features = np.stack([logits["content"], logits["tiles"]], axis=1)
+    is_ai = [sample["label"] == "ai" for sample in cache.samples]
+    fusion = LogisticRegression(class_weight="balanced").fit(features, is_ai)
+    fusion_state = {"weight": torch.tensor(fusion.coef_), "bias": torch.tensor(fusion.intercept_)}
+    torch.save(fusion_state, arguments.checkpoint_directory / "fusion.pt")
+    print(f"fusion weights={fusion.coef_[0]} bias={fusion.intercept_[0]:.3f}")
+    print_report(cache.samples, logits | {"fused": fusion.decision_function(features)})
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,77 @@
+"""The model's input contract. The app's TypeScript preprocessing must match this module."""
+
+from pathlib import Path
+from typing import cast
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+from PIL import Image, ImageOps
+
+type Pixels = NDArray[np.uint8]
+
+MAXIMUM_SHORT_SIDE = 1536
+CROP_FRACTION = 0.6
+CONTENT_SIDE = 160
+TILE_SIDE = 64
+TILE_ALIGNMENT = 16
+TILE_GRID_SIDE = 3
+
+
+def resize_bilinear(pixels: Pixels, width: int, height: int) -> Pixels:
+    """Resize without antialiasing."""
+    return cast(Pixels, cv2.resize(pixels, (width, height), interpolation=cv2.INTER_LINEAR))
+
+
+def halve_to_limit(pixels: Pixels, short_side_limit: int) -> Pixels:
+    """Halve both sides while the short side exceeds `short_side_limit`."""
+    while min(pixels.shape[:2]) > short_side_limit:
+        pixels = resize_bilinear(pixels, pixels.shape[1] // 2, pixels.shape[0] // 2)
+    return pixels
+
+
+def read_pixels(path: Path) -> Pixels:
+    """Decode to upright RGB, with alpha composited on white and MAXIMUM_SHORT_SIDE applied."""
+    with Image.open(path) as file:
+        ImageOps.exif_transpose(file, in_place=True)
+        image: Image.Image = file
+        if image.has_transparency_data:
+            background = Image.new("RGBA", image.size, "white")
+            image = Image.alpha_composite(background, image.convert("RGBA"))
+        pixels = np.asarray(image if image.mode == "RGB" else image.convert("RGB"))
+    return halve_to_limit(pixels, MAXIMUM_SHORT_SIDE)
+
+
+def reduce_content(crop: Pixels) -> Pixels:
+    """Return the `content` view of a square crop."""
+    return resize_bilinear(halve_to_limit(crop, 2 * CONTENT_SIDE), CONTENT_SIDE, CONTENT_SIDE)
+
+
+def get_tile_origins(crop_origin: int, crop_side: int) -> list[int]:
+    """Return the aligned tile origins along one axis, in image coordinates."""
+    first = -(-crop_origin // TILE_ALIGNMENT)
+    last = (crop_origin + crop_side - TILE_SIDE) // TILE_ALIGNMENT
+    return [
+        (first + (last - first) * index // (TILE_GRID_SIDE - 1)) * TILE_ALIGNMENT
+        for index in range(TILE_GRID_SIDE)
+    ]
+
+
+def extract_five_crops(pixels: Pixels) -> tuple[Pixels, Pixels]:
+    """Return `content` and `tiles` for top left, top right, centre, bottom left, bottom right."""
+    height, width = pixels.shape[:2]
+    side = round(CROP_FRACTION * min(height, width))
+    right, bottom = width - side, height - side
+    origins = [(0, 0), (right, 0), (right // 2, bottom // 2), (0, bottom), (right, bottom)]
+    content = [
+        reduce_content(pixels[top : top + side, left : left + side]) for left, top in origins
+    ]
+    tiles = [
+        [
+            pixels[y : y + TILE_SIDE, x : x + TILE_SIDE]
+            for y in get_tile_origins(top, side)
+            for x in get_tile_origins(left, side)
+        ]
+        for left, top in origins
+    ]
+    return np.array(content), np.array(tiles)

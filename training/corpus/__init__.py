@@ -1,0 +1,1 @@
+"""From the source manifest to deduplicated, labelled files."""
