@@ -24,7 +24,11 @@ function readPixels(descriptor: number, firstPixel: number, pixelCount: number):
   const rgb = new Uint8Array(3 * pixelCount);
   fs.readSync(descriptor, rgb, 0, rgb.length, 3 * firstPixel);
   const rgba = new Uint8Array(4 * pixelCount);
-  for (let index = 0; index < rgb.length; index++) rgba[index + Math.floor(index / 3)] = rgb[index];
+  for (let index = 0; index < pixelCount; index++) {
+    rgba[4 * index] = rgb[3 * index];
+    rgba[4 * index + 1] = rgb[3 * index + 1];
+    rgba[4 * index + 2] = rgb[3 * index + 2];
+  }
   return rgba;
 }
 

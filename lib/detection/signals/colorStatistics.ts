@@ -6,12 +6,12 @@ import type { CropPlanes, Plane } from './cropPlanes';
 import {
   createLevelTable,
   createResidualTable,
-  MAX_RESIDUAL,
   mergeOppositeSigns,
   normalizeHistogram,
-  RESIDUAL_LEVEL_COUNT,
+  RESIDUAL_QUANTIZATION,
 } from './statistics';
 
+const { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT } = RESIDUAL_QUANTIZATION;
 const TONE_THRESHOLDS = [3, 12, 32, 64, 112, 160, 200, 232, 246, 253];
 const TONE_LEVELS = createLevelTable(256, TONE_THRESHOLDS);
 const BRIGHTNESS_LEVELS = createLevelTable(256, [70, 170]);

@@ -2,7 +2,6 @@
  * Measures the 8 x 8 block structure. A photo's detail fills the DCT bands as its compression
  * allows; a generated image carries its decoder's 8 px grid and detail that fits no JPEG history.
  */
-import { TILE_SIDE } from '../cropViews';
 import type { CropPlanes, Plane } from './cropPlanes';
 import { createLevelTable, normalizeHistogram } from './statistics';
 
@@ -77,14 +76,14 @@ function describeBlocks(planes: Plane[], origin: number, step: number): number[]
 function describeGridContrast(tiles: Plane[]): number[] {
   const maxStep = 8;
   const sums = new Int32Array(BLOCK_SIDE).fill(1);
-  for (const { luma } of tiles) {
-    for (let line = 0; line < TILE_SIDE; line += 3) {
-      for (let position = 4; position < TILE_SIDE - 4; position++) {
-        const rowIndex = line * TILE_SIDE + position;
-        const columnIndex = position * TILE_SIDE + line;
+  for (const { luma, side } of tiles) {
+    for (let line = 0; line < side; line += 3) {
+      for (let position = 4; position < side - 4; position++) {
+        const rowIndex = line * side + position;
+        const columnIndex = position * side + line;
         const step =
           Math.abs(luma[rowIndex] - luma[rowIndex - 1]) +
-          Math.abs(luma[columnIndex] - luma[columnIndex - TILE_SIDE]);
+          Math.abs(luma[columnIndex] - luma[columnIndex - side]);
         sums[position % BLOCK_SIDE] += step < maxStep ? step : maxStep;
       }
     }

@@ -6,11 +6,11 @@ import type { CropPlanes, Plane } from './cropPlanes';
 import {
   createLevelTable,
   createResidualTable,
-  MAX_RESIDUAL,
   normalizeHistogram,
-  RESIDUAL_LEVEL_COUNT,
+  RESIDUAL_QUANTIZATION,
 } from './statistics';
 
+const { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT } = RESIDUAL_QUANTIZATION;
 const GRADIENT_THRESHOLDS = [2, 5, 12, 30, 75];
 const GRADIENT_LEVELS = createLevelTable(511, GRADIENT_THRESHOLDS);
 const GRADIENT_LEVEL_COUNT = GRADIENT_THRESHOLDS.length + 1;

@@ -7,15 +7,20 @@ import type { CropPlanes, Plane } from './cropPlanes';
 import {
   createResidualTable,
   getLogPercentiles,
-  MAX_RESIDUAL,
   mergeOppositeSigns,
   normalizeHistogram,
-  RESIDUAL_LEVEL_COUNT,
+  RESIDUAL_QUANTIZATION,
 } from './statistics';
 
+const { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT } = RESIDUAL_QUANTIZATION;
 const TILE_LEVELS = createResidualTable(2, 7);
 const CONTENT_LEVELS = createResidualTable(3, 14);
 const TRIPLE_COUNT = RESIDUAL_LEVEL_COUNT ** 3;
+/** Maps a triple's index to that of the triple with its oldest level dropped and a 0 appended. */
+const SHIFTED_TRIPLES = Uint8Array.from(
+  { length: TRIPLE_COUNT },
+  (_, triple) => (triple * RESIDUAL_LEVEL_COUNT) % TRIPLE_COUNT,
+);
 const RUN_LENGTH_PX = 31;
 
 /**
@@ -38,7 +43,7 @@ function describeResiduals(planes: Plane[], levels: Uint8Array, lineStep: number
           luma[index + 1] -
           luma[index - side] -
           luma[index + side];
-        triple = ((triple * RESIDUAL_LEVEL_COUNT) % TRIPLE_COUNT) + levels[residual + MAX_RESIDUAL];
+        triple = SHIFTED_TRIPLES[triple] + levels[residual + MAX_RESIDUAL];
         tripleCounts[triple]++;
         magnitude += residual < 0 ? -residual : residual;
       }

@@ -21,8 +21,9 @@ export function createLevelTable(length: number, thresholds: number[]): Uint8Arr
 }
 
 /** The largest magnitude of a residual: four times the range of a byte. */
-export const MAX_RESIDUAL = 1020;
-export const RESIDUAL_LEVEL_COUNT = 5;
+const MAX_RESIDUAL = 1020;
+/** Destructure it at module scope: in a pixel loop, each use of an import is a property lookup. */
+export const RESIDUAL_QUANTIZATION = { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT: 5 };
 
 /** Returns a lookup table from `residual + MAX_RESIDUAL` to five levels that are symmetric about 0. */
 export function createResidualTable(innerThreshold: number, outerThreshold: number): Uint8Array {
