@@ -80,9 +80,10 @@ export function HistoryPlaceholder({ status, onUnlock }: HistoryPlaceholderProps
           icon="alert-circle-outline"
           color={colors.warning}
           title={HISTORY_UNAVAILABLE_TEXT}
-          detail="Askance can’t open its storage right now. You can still scan, but results won’t be saved."
+          detail="Askance can’t open its storage. You can still scan, but results won’t be saved. If this keeps happening, clear the history."
         >
           <Button label="Try again" variant="secondary" onPress={() => history.load()} />
+          <Button label="Clear all" variant="link" onPress={confirmClearAll} />
         </StatusMessage>
       );
   }

@@ -8,6 +8,7 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { selectStyles } from '@/components/ui/selectStyles';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, verdictColors } from '@/components/ui/theme';
+import { useIsTextLarge } from '@/components/ui/useIsTextLarge';
 import type { HistoryEntry } from '@/lib/history/HistoryController';
 import { formatTime } from '@/lib/presentation/dateText';
 import { SOURCE_LABELS } from '@/lib/presentation/resultText';
@@ -55,6 +56,7 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  const isTextLarge = useIsTextLarge();
 
   function handlePress(): void {
     // Swipeable closes an open row itself when it is tapped.
@@ -66,13 +68,14 @@ export const HistoryRow = memo(function HistoryRow({
   const renderDeleteButton = (): ReactElement => (
     <Pressable
       role="button"
+      aria-label="Delete"
       aria-hidden={!isSwiped}
       focusable={isSwiped}
       onPress={() => onDelete(entry.id)}
       style={({ pressed }) => selectStyles(styles, 'deleteButton', { pressed })}
     >
-      <Icon name="trash" />
-      <Text variant="captionStrong">Delete</Text>
+      <Icon name="trash" size={isTextLarge ? 32 : 20} />
+      {!isTextLarge && <Text variant="captionStrong">Delete</Text>}
     </Pressable>
   );
 
@@ -109,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 20,
+    width: 84,
     backgroundColor: colors.destructive,
   },
   pressed: { opacity: 0.75 },

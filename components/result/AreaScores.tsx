@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { selectStyles } from '@/components/ui/selectStyles';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/components/ui/theme';
+import { useIsTextLarge } from '@/components/ui/useIsTextLarge';
 import { CROP_POSITIONS, getCrops } from '@/lib/detection/crops';
 import { fuseCropScores } from '@/lib/detection/fusion';
 import { getBounds } from '@/lib/detection/image';
@@ -15,6 +17,7 @@ import type { LastItem } from '@/lib/scan/scanState';
 import { ThumbnailImage } from './ThumbnailImage';
 
 export function AreaScores({ record, thumbnail }: LastItem): ReactElement | null {
+  const isTextLarge = useIsTextLarge();
   const scores = fuseCropScores(record.signals);
   if (scores.every((score) => score === null)) return null;
   return (
@@ -25,13 +28,13 @@ export function AreaScores({ record, thumbnail }: LastItem): ReactElement | null
             key={position}
             accessible
             aria-label={`${CROP_LABELS[position]}, ${formatScore(scores[index])}`}
-            style={styles.area}
+            style={selectStyles(styles, 'area', isTextLarge ? 'inTwoColumns' : 'inOneRow')}
           >
             {thumbnail && <CropImage thumbnail={thumbnail} cropIndex={index} />}
             <Text variant="calloutStrong" color={getScoreColor(scores[index])}>
               {formatScore(scores[index])}
             </Text>
-            <Text variant="micro" color={colors.mutedText}>
+            <Text variant="micro" color={colors.mutedText} isCentered>
               {CROP_LABELS[position]}
             </Text>
           </View>
@@ -41,17 +44,15 @@ export function AreaScores({ record, thumbnail }: LastItem): ReactElement | null
   );
 }
 
-const CROP_SIDE = 60;
-
 /** Shows one crop by offsetting the whole thumbnail inside a clipping square. */
 function CropImage({ thumbnail, cropIndex }: { thumbnail: Thumbnail; cropIndex: number }) {
   const crop = getCrops(getBounds(thumbnail))[cropIndex];
-  const scale = CROP_SIDE / crop.width;
+  const convertToPercent = (lengthPx: number) => `${(100 * lengthPx) / crop.width}%` as const;
   const frame = {
-    left: -crop.x * scale,
-    top: -crop.y * scale,
-    width: thumbnail.width * scale,
-    height: thumbnail.height * scale,
+    left: convertToPercent(-crop.x),
+    top: convertToPercent(-crop.y),
+    width: convertToPercent(thumbnail.width),
+    height: convertToPercent(thumbnail.height),
   };
   return (
     <View style={styles.crop}>
@@ -64,15 +65,16 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    rowGap: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
   },
-  area: { alignItems: 'center', minWidth: CROP_SIDE + spacing.xs, paddingHorizontal: 2 },
+  area: { alignItems: 'center' },
+  inOneRow: { flex: 1 },
+  inTwoColumns: { width: '48%' },
   crop: {
-    width: CROP_SIDE,
-    height: CROP_SIDE,
+    width: '100%',
+    aspectRatio: 1,
     marginBottom: 6,
     borderRadius: spacing.sm,
     overflow: 'hidden',

@@ -3,15 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { colors, radius, spacing, verdictColors } from '@/components/ui/theme';
+import { useIsTextLarge } from '@/components/ui/useIsTextLarge';
 import { SCORED_VERDICTS } from '@/lib/detection/verdict';
 import { getScalePosition, SCALE_LABELS } from '@/lib/presentation/verdictText';
 import type { ScanRecord } from '@/lib/scan/scanRecord';
 
 const MARKER_SIZE = 18;
-const LABEL_ALIGNMENTS = ['left', 'center', 'right'] as const;
+const LABEL_PROPS = { variant: 'footnote', color: colors.mutedText } as const;
 
 /** The five verdict bands with a marker. It repeats the verdict, so screen readers skip it. */
 export function VerdictScale({ record }: { record: ScanRecord }): ReactElement | null {
+  const isTextLarge = useIsTextLarge();
+  const [organicLabel, unclearLabel, aiLabel] = SCALE_LABELS;
   const position = getScalePosition(record);
   if (position === null) return null;
   return (
@@ -30,16 +33,13 @@ export function VerdictScale({ record }: { record: ScanRecord }): ReactElement |
         <View style={[styles.marker, { left: `${position * 100}%` }]} />
       </View>
       <View style={styles.labels}>
-        {SCALE_LABELS.map((label, index) => (
-          <Text
-            key={label}
-            variant="footnote"
-            color={colors.mutedText}
-            style={[styles.label, { textAlign: LABEL_ALIGNMENTS[index] }]}
-          >
-            {label}
-          </Text>
-        ))}
+        <Text {...LABEL_PROPS} style={styles.endLabel}>
+          {organicLabel}
+        </Text>
+        {!isTextLarge && <Text {...LABEL_PROPS}>{unclearLabel}</Text>}
+        <Text {...LABEL_PROPS} style={[styles.endLabel, styles.rightLabel]}>
+          {aiLabel}
+        </Text>
       </View>
     </View>
   );
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   labels: { flexDirection: 'row' },
-  label: { flex: 1 },
+  endLabel: { flex: 1 },
+  rightLabel: { textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { selectStyles } from './selectStyles';
 import { Text } from './Text';
 import { applyOpacity, colors, MIN_TOUCH_TARGET, radius, spacing } from './theme';
 import { useIsTextLarge } from './useIsTextLarge';
@@ -22,7 +23,12 @@ export function Banner({
 }: BannerProps): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.banner, { backgroundColor: applyOpacity(color, 0.12) }]}>
+    <View
+      style={[
+        selectStyles(styles, 'banner', { stacked: isTextLarge }),
+        { backgroundColor: applyOpacity(color, 0.12) },
+      ]}
+    >
       {!isTextLarge && <Icon name={icon} color={color} />}
       <Text variant="caption" style={styles.text}>
         {text}
@@ -41,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.banner,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
+  text: { flexGrow: 1, paddingVertical: spacing.md },
 });

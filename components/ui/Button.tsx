@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { selectStyles } from './selectStyles';
 import { Text } from './Text';
 import { colors, MIN_TOUCH_TARGET, radius, spacing } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ButtonProps {
   label: string;
@@ -23,6 +24,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const isLink = variant === 'link';
   const color = isLink ? colors.accent : colors.text;
+  const isTextLarge = useIsTextLarge();
   return (
     <Pressable
       role="button"
@@ -32,7 +34,7 @@ export function Button({
         selectStyles(styles, 'button', variant, { filled: !isLink, dimmed: pressed || disabled })
       }
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon && !isTextLarge && <Icon name={icon} color={color} />}
       <Text variant="button" color={color} isCentered>
         {label}
       </Text>

@@ -6,16 +6,21 @@ import type { ChoiceProps } from './OptionList';
 import { selectStyles } from './selectStyles';
 import { Text } from './Text';
 import { colors, radius, spacing, translucentColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
-/** The segments wrap onto further lines when large text leaves no room. */
 export function SegmentedControl<Value>({
   label,
   options,
   selectedValue,
   onSelect,
 }: ChoiceProps<Value>): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card role="radiogroup" aria-label={label} style={styles.control}>
+    <Card
+      role="radiogroup"
+      aria-label={label}
+      style={selectStyles(styles, 'control', { stacked: isTextLarge })}
+    >
       {options.map(({ value, title, description }) => {
         const selected = value === selectedValue;
         return (
@@ -41,6 +46,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

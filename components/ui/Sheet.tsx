@@ -55,7 +55,11 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
         onPress={closeSheet}
         style={StyleSheet.absoluteFill}
       />
-      <Animated.View role="dialog" aria-label={title} style={[styles.sheet, offsetStyle]}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[styles.sheet, { paddingBottom: insets.bottom }, offsetStyle]}
+      >
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
             <View style={styles.handle} />
@@ -64,9 +68,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
             </Text>
           </View>
         </GestureDetector>
-        <ScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
+        <ScrollView contentContainerStyle={styles.content}>
           {subtitle && (
             <Text variant="callout" color={colors.mutedText} isCentered>
               {subtitle}
@@ -103,6 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   body: { gap: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,12 +1,12 @@
 import { Asset } from 'expo-asset';
 import { createStore } from 'zustand/vanilla';
 
-import { createStorageControllers } from '@/lib/history/createStorageControllers';
 import type { Thumbnail } from '@/lib/scan/analysis';
 import type { ScanRecord } from '@/lib/scan/scanRecord';
 import type { LastItem, ScanState } from '@/lib/scan/scanState';
 import { createServices, type Services } from '@/lib/services';
 import { InMemoryHistoryStore } from '@/test/support/InMemoryHistoryStore';
+import { seedStorage } from '@/test/support/seedStorage';
 
 import { canvasDecoder } from '../browser/CanvasImage';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
@@ -31,18 +31,11 @@ function getThumbnail({ verdict }: ScanRecord): Thumbnail | null {
   return { width, height, source: { uri: Asset.fromModule(asset).uri }, release() {} };
 }
 
-/** Leaves the storage as an earlier launch of the app would have. */
 async function prepareStorage(scenario: Scenario): Promise<FakeStorage> {
   const historyStore = new InMemoryHistoryStore();
   const storage = createFakeStorage(historyStore, browserCipher);
-  const { history, settings } = createStorageControllers(storage, new FakeLifecycle());
-  await settings.load();
-  await history.load();
-  await settings.update({ onboardingDone: true, ...scenario.settings });
-  for (const options of (scenario.history ?? []).toReversed()) {
-    await history.saveRecord(createScenarioRecord(options));
-  }
-  if (scenario.isLocked) await history.setLockEnabled(true);
+  const records = scenario.history?.map(createScenarioRecord).reverse();
+  await seedStorage(storage, { ...scenario, records });
   if (scenario.securityChange) storage.security[scenario.securityChange]();
 
   const { promptResult, storageFault } = scenario;

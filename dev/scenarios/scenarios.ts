@@ -61,7 +61,11 @@ export const SCENARIOS: Record<string, Scenario> = {
     settings: { onboardingDone: false },
     steps: [{ scrollTo: 'Lock history' }],
   },
-  'onboarding-unsupported': { settings: { onboardingDone: false }, permission: 'unsupported' },
+  'onboarding-unsupported': {
+    settings: { onboardingDone: false },
+    permission: 'unsupported',
+    steps: [{ scrollTo: 'Overlay' }],
+  },
 
   home: { settings: { overlayEnabled: true }, lastItem: HISTORY[0] },
   'home-long-verdict': { lastItem: { verdict: 'LEANS_ORGANIC' } },

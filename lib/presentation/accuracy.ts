@@ -9,6 +9,8 @@ import { VIDEO_SIGNAL_KEYS, type SignalKey } from '@/lib/detection/signalScore';
 import { SCORED_VERDICTS, type ScoredVerdict } from '@/lib/detection/verdict';
 import type { ScanRecord } from '@/lib/scan/scanRecord';
 
+import { pointsToAi } from './verdictText';
+
 const MIN_STRONG_AUC = 0.85;
 const MIN_MODERATE_AUC = 0.7;
 const CHANCE_AUC = 0.5;
@@ -57,7 +59,7 @@ function computeVerdictFigures(
   const [realCount, aiCount] = [countItems(real), countItems(ai)];
   if (realCount === 0 || aiCount === 0) return null;
   const shares = { real: real[verdict] / realCount, ai: ai[verdict] / aiCount };
-  const wrongLabel = verdict === 'LEANS_AI' || verdict === 'AI_GENERATED' ? 'real' : 'ai';
+  const wrongLabel = pointsToAi(verdict) ? 'real' : 'ai';
   const hasErrorRate = verdict !== 'UNCLEAR' && real[verdict] + ai[verdict] >= MIN_VERDICT_COUNT;
   const errorRate = hasErrorRate ? shares[wrongLabel] / (shares.real + shares.ai) : null;
   return { shares, errorRate, itemCount: realCount + aiCount };

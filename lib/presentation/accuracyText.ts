@@ -6,7 +6,7 @@ import type {
 import type { Verdict } from '@/lib/detection/verdict';
 
 import type { Measurement, SignalFigures, Unmeasured, VerdictFigures } from './accuracy';
-import { formatPercent, VERDICT_LABELS } from './verdictText';
+import { formatPercent, pointsToAi, VERDICT_LABELS } from './verdictText';
 
 export const CONDITION_TEXTS: Record<Condition, { title: string; items: string }> = {
   original: { title: 'Original images', items: 'original images' },
@@ -80,7 +80,7 @@ export function describeVerdictReliability(
   }
   return {
     title: describeErrorRate(errorRate),
-    text: `That is how ${VERDICT_LABELS[verdict]} did in ${tests}, counting real and AI equally. Where AI is rare, more of the AI verdicts are false alarms.`,
+    text: `That is how ${VERDICT_LABELS[verdict]} did in ${tests}, counting real and AI equally. Where AI is ${pointsToAi(verdict) ? 'rare' : 'common'}, it is wrong more often.`,
   };
 }
 

@@ -34,6 +34,13 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
       { name: 'react-native-quick-crypto', owner: 'Margelo', licence: 'MIT' },
       { name: 'OpenSSL', owner: 'The OpenSSL Project Authors', licence: 'Apache-2.0' },
       { name: 'SQLite', owner: 'The SQLite developers', licence: 'Public domain' },
+      {
+        name: 'ExifReader',
+        owner: 'Mattias Wallander. Source: github.com/mattiasw/ExifReader',
+        licence: 'MPL-2.0',
+      },
+      { name: 'fflate', owner: 'Arjun Barrett', licence: 'MIT' },
+      { name: 'fft.js', owner: 'Fedor Indutny', licence: 'MIT' },
       { name: 'Zod', owner: 'Colin McDonnell', licence: 'MIT' },
       { name: 'Zustand', owner: 'Paul Henschel', licence: 'MIT' },
       { name: 'date-fns', owner: 'Sasha Koss and Lesha Koss', licence: 'MIT' },

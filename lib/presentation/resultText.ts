@@ -1,5 +1,7 @@
 import type { Provenance, ScanRecord, ScanSource } from '@/lib/scan/scanRecord';
 
+import { pointsToAi } from './verdictText';
+
 export const SOURCE_LABELS: Record<ScanSource, string> = { image: 'Image', screen: 'Screen' };
 
 export function getQualityWarning({ qualityFlag, source }: ScanRecord): string | null {
@@ -23,7 +25,7 @@ export function isDeepScanWithoutMotion({ source, depth, signals }: ScanRecord):
 
 /** True when the file declares AI and the verdict does not point to AI. */
 export function contradictsProvenance({ provenance, verdict }: ScanRecord): boolean {
-  return Boolean(provenance?.declaresAi) && verdict !== 'LEANS_AI' && verdict !== 'AI_GENERATED';
+  return Boolean(provenance?.declaresAi) && !pointsToAi(verdict);
 }
 
 const MAX_GENERATOR_LENGTH = 40;

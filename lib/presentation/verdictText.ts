@@ -16,6 +16,10 @@ export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }
 
+export function pointsToAi(verdict: Verdict): boolean {
+  return verdict === 'LEANS_AI' || verdict === 'AI_GENERATED';
+}
+
 /** The verdict as one phrase for screen readers, in lower case so that it is not spelled out. */
 export function describeVerdict({ verdict, confidence }: ScanRecord): string {
   const label = VERDICT_LABELS[verdict].toLowerCase().replace(/\bai\b/, 'AI');

@@ -17,9 +17,11 @@ const SWIPE_DISTANCE_PX = 130;
 /** Chromium has no system font scale, so this applies Android's to every text but the icons. */
 function scaleText(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(
-    ([scale, maxFontSize]) => {
+    async ([scale, maxFontSize]) => {
       document.documentElement.dataset.fontScale = String(scale);
       window.visualViewport?.dispatchEvent(new Event('resize'));
+      // Components that depend on the font scale mount new text.
+      await new Promise(requestAnimationFrame);
       for (const element of document.querySelectorAll<HTMLElement>('#root [dir=auto]')) {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         if (!fontFamily.includes('Inter')) continue;
@@ -56,7 +58,10 @@ async function runStep(page: Page, step: Step): Promise<void> {
 
 async function waitUntilPainted(page: Page): Promise<void> {
   await page.locator('#root [dir=auto]:visible').first().waitFor();
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => {
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 

@@ -10,44 +10,27 @@ import { FakeScreenCapture, type ScreenSource } from '@/dev/fakes/FakeScreenCapt
 import { FakeShareIntake } from '@/dev/fakes/FakeShareIntake';
 import { createStubEngine } from '@/dev/fakes/stubEngine';
 import type { Engine } from '@/lib/detection/Engine';
-import { createStorageControllers } from '@/lib/history/createStorageControllers';
 import type { OverlayPermission } from '@/lib/overlay/Overlay';
-import type { ScanRecord } from '@/lib/scan/scanRecord';
 import { createServices } from '@/lib/services';
-import type { Settings } from '@/lib/settings/settings';
 import { sharpDecoder } from '@/scripts/node/sharpImage';
 
 import { createPhoto } from './createPhoto';
 import { createTestStorage, type TestStorage } from './createTestStorage';
 import { flushPromises } from './launchServices';
+import { seedStorage, type StorageSeed } from './seedStorage';
 import { SyntheticImages } from './SyntheticImages';
 
 /** The tab view and virtualised lists render again up to 50 ms after a change. */
 const DEFERRED_RENDER_DELAY_MS = 60;
 
-interface StorageOptions {
-  /** Onboarding is done unless this says otherwise. */
-  settings?: Partial<Settings>;
-  /** Oldest first. */
-  records?: ScanRecord[];
-  isLocked?: boolean;
-}
-
-/** Returns a storage in the state in which an earlier launch would have left it. */
-export async function prepareStorage(options: StorageOptions = {}): Promise<TestStorage> {
+export async function prepareStorage(seed: StorageSeed = {}): Promise<TestStorage> {
   const storage = createTestStorage();
-  const { history, settings } = createStorageControllers(storage, new FakeLifecycle());
-  await settings.load();
-  await history.load();
-  await settings.update({ onboardingDone: true, ...options.settings });
-  for (const record of options.records ?? []) await history.saveRecord(record);
-  if (options.isLocked) await history.setLockEnabled(true);
-  storage.security.prompts.length = 0;
+  await seedStorage(storage, seed);
   return storage;
 }
 
-interface AppOptions extends StorageOptions {
-  /** Replaces the other storage options. Passing an earlier launch's models a restart. */
+interface AppOptions extends StorageSeed {
+  /** Replaces the seed. Passing an earlier launch's models a restart. */
   storage?: TestStorage;
   engine?: Engine;
   permission?: OverlayPermission;
