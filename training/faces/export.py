@@ -26,9 +26,7 @@ IR_VERSION = 9
 def add_input_crop(graph: GraphBuilder, padding_mode: str) -> str:
     """Return the name of the NCHW RGB crop that `transform` selects, with values from 0 to 1."""
     planes = graph.add_node("Transpose", ["pixels"], perm=NHWC_TO_NCHW)
-    rgb = graph.add_node(
-        "Gather", [planes, graph.add_constant([0, 1, 2], np.int64)], axis=1
-    )
+    rgb = graph.add_node("Gather", [planes, graph.add_constant([0, 1, 2], np.int64)], axis=1)
     size = graph.add_constant([1, 3, INPUT_SIDE_PX, INPUT_SIDE_PX], np.int64)
     grid = graph.add_node("AffineGrid", ["transform", size])
     image = graph.add_node("Cast", [rgb], to=TensorProto.FLOAT)
@@ -41,9 +39,7 @@ def add_reshape(graph: GraphBuilder, source: str, shape: list[int]) -> str:
     return graph.add_node("Reshape", [source, graph.add_constant(shape, np.int64)])
 
 
-def add_signed_scale(
-    graph: GraphBuilder, source: str, maximum: int, output: str | None
-) -> str:
+def add_signed_scale(graph: GraphBuilder, source: str, maximum: int, output: str | None) -> str:
     """Map values from the range 0 to maximum onto the range -1 to 1."""
     scaled = graph.add_node("Mul", [source, graph.add_constant(2 / maximum)])
     return graph.add_node("Sub", [scaled, graph.add_constant(1)], output)
@@ -52,9 +48,7 @@ def add_signed_scale(
 def create_model(graph: GraphBuilder, name: str, point_count: int) -> onnx.ModelProto:
     """Return a checked model with the outputs `points` (x, y from -1 to 1) and `score`."""
     inputs = [
-        helper.make_tensor_value_info(
-            "pixels", TensorProto.UINT8, [1, "height", "width", 4]
-        ),
+        helper.make_tensor_value_info("pixels", TensorProto.UINT8, [1, "height", "width", 4]),
         helper.make_tensor_value_info("transform", TensorProto.FLOAT, [1, 2, 3]),
     ]
     outputs = [
@@ -81,20 +75,14 @@ def build_detector(tflite_data: bytes) -> onnx.ModelProto:
     graph.add_node("Sigmoid", [graph.add_node("Gather", [logits, best_index])], "score")
 
     # A box has 8 rows of (x, y): centre offset, size and 6 keypoint offsets, eyes first.
-    box = add_reshape(
-        graph, graph.add_node("Gather", [boxes, best_index], axis=1), [8, 2]
-    )
+    box = add_reshape(graph, graph.add_node("Gather", [boxes, best_index], axis=1), [8, 2])
     box_to_points = np.zeros((4, 8))
     box_to_points[:2, :2] = [[1, -0.5], [1, 0.5]]
     box_to_points[2:, 2:4] = np.eye(2)
     offsets = graph.add_node("MatMul", [graph.add_constant(box_to_points), box])
     centres = (np.arange(ANCHOR_GRID_SIDE) + 0.5) * INPUT_SIDE_PX / ANCHOR_GRID_SIDE
-    anchors = graph.add_constant(
-        np.stack(np.meshgrid(centres, centres), axis=-1).reshape(-1, 2)
-    )
-    points = graph.add_node(
-        "Add", [offsets, graph.add_node("Gather", [anchors, best_index])]
-    )
+    anchors = graph.add_constant(np.stack(np.meshgrid(centres, centres), axis=-1).reshape(-1, 2))
+    points = graph.add_node("Add", [offsets, graph.add_node("Gather", [anchors, best_index])])
     add_signed_scale(graph, points, INPUT_SIDE_PX, "points")
     return create_model(graph, "faceDetector", len(box_to_points))
 
@@ -107,9 +95,7 @@ def build_landmarks(tflite_data: bytes) -> onnx.ModelProto:
 
     graph.add_node("Sigmoid", [add_reshape(graph, logit, [1])], "score")
     landmarks = add_reshape(graph, landmarks, [LANDMARK_COUNT, 3])
-    points = graph.add_node(
-        "Gather", [landmarks, graph.add_constant([0, 1], np.int64)], axis=1
-    )
+    points = graph.add_node("Gather", [landmarks, graph.add_constant([0, 1], np.int64)], axis=1)
     add_signed_scale(graph, points, INPUT_SIDE_PX, "points")
     return create_model(graph, "faceLandmarks", LANDMARK_COUNT)
 
@@ -120,10 +106,7 @@ def extract_packed_asset(package_directory: Path, file_name: str) -> bytes:
     manifest = re.search(r"loadPackage\((\{.*\})\);", loader_path.read_text())
     if manifest is None:
         raise ValueError(f"{loader_path} has no loadPackage manifest")
-    entries = {
-        Path(entry["filename"]).name: entry
-        for entry in json.loads(manifest[1])["files"]
-    }
+    entries = {Path(entry["filename"]).name: entry for entry in json.loads(manifest[1])["files"]}
     archive = (package_directory / "face_mesh_solution_packed_assets.data").read_bytes()
     return archive[entries[file_name]["start"] : entries[file_name]["end"]]
 
@@ -131,21 +114,15 @@ def extract_packed_asset(package_directory: Path, file_name: str) -> bytes:
 def main() -> None:
     """Convert both models."""
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument(
-        "detection_directory", type=Path, help="unpacked @mediapipe/face_detection"
-    )
-    parser.add_argument(
-        "mesh_directory", type=Path, help="unpacked @mediapipe/face_mesh"
-    )
+    parser.add_argument("detection_directory", type=Path, help="unpacked @mediapipe/face_detection")
+    parser.add_argument("mesh_directory", type=Path, help="unpacked @mediapipe/face_mesh")
     parser.add_argument("output_directory", type=Path)
     arguments = parser.parse_args()
 
     detector_path = arguments.detection_directory / "face_detection_full_range.tflite"
     for model in (
         build_detector(detector_path.read_bytes()),
-        build_landmarks(
-            extract_packed_asset(arguments.mesh_directory, "face_landmark.tflite")
-        ),
+        build_landmarks(extract_packed_asset(arguments.mesh_directory, "face_landmark.tflite")),
     ):
         onnx.save(model, arguments.output_directory / f"{model.graph.name}.onnx")
 

@@ -56,16 +56,12 @@ class SchemaTable:
         """Return the offset of the field, or 0 when it is absent."""
         return int(self.table.Offset(4 + 2 * field_index))
 
-    def read_scalar(
-        self, field_index: int, flags: type = number_types.Int32Flags
-    ) -> int:
+    def read_scalar(self, field_index: int, flags: type = number_types.Int32Flags) -> int:
         """Return an integer field, or 0 when it is absent."""
         offset = self.get_offset(field_index)
         return int(self.table.Get(flags, offset + self.table.Pos)) if offset else 0
 
-    def read_array(
-        self, field_index: int, flags: type = number_types.Int32Flags
-    ) -> NDArray[Any]:
+    def read_array(self, field_index: int, flags: type = number_types.Int32Flags) -> NDArray[Any]:
         """Return a vector of scalars, which is empty when the field is absent."""
         offset = self.get_offset(field_index)
         return np.asarray(self.table.GetVectorAsNumpy(flags, offset) if offset else [])
@@ -97,9 +93,7 @@ class GraphBuilder:
     def add_constant(self, value: ArrayLike, dtype: DTypeLike = np.float32) -> str:
         """Add an initializer and return its name."""
         name = f"constant_{len(self.initializers)}"
-        self.initializers.append(
-            numpy_helper.from_array(np.array(value, dtype, order="C"), name)
-        )
+        self.initializers.append(numpy_helper.from_array(np.array(value, dtype, order="C"), name))
         return name
 
     def add_node(
@@ -134,15 +128,11 @@ class TfliteTranslator:
         self.graph = graph
         self.subgraph = model.read_tables(2)[0]
         self.opcodes = [
-            Opcode(
-                max(code.read_scalar(0, number_types.Int8Flags), code.read_scalar(3))
-            )
+            Opcode(max(code.read_scalar(0, number_types.Int8Flags), code.read_scalar(3)))
             for code in model.read_tables(1)
         ]
         tensors, buffers = self.subgraph.read_tables(0), model.read_tables(4)
-        self.shapes: list[list[int]] = [
-            tensor.read_array(0).tolist() for tensor in tensors
-        ]
+        self.shapes: list[list[int]] = [tensor.read_array(0).tolist() for tensor in tensors]
         self.names: dict[int, str] = {}
         self.constants: dict[int, NDArray[Any]] = {}
         for index, tensor in enumerate(tensors):
@@ -163,13 +153,8 @@ class TfliteTranslator:
                 self.constants[output_index] = weights.astype(np.float32)
             else:
                 result = self._add_operator(opcode, operator)
-                self.names[output_index] = self._add_activation(
-                    opcode, operator, result
-                )
-        return [
-            self._restore_layout(index)
-            for index in self.subgraph.read_array(2).tolist()
-        ]
+                self.names[output_index] = self._add_activation(opcode, operator, result)
+        return [self._restore_layout(index) for index in self.subgraph.read_array(2).tolist()]
 
     def _restore_layout(self, index: int) -> str:
         if len(self.shapes[index]) != IMAGE_RANK:
@@ -184,9 +169,7 @@ class TfliteTranslator:
         )
         match opcode:
             case Opcode.CONV_2D | Opcode.DEPTHWISE_CONV_2D | Opcode.MAX_POOL_2D:
-                result = self._add_window_operator(
-                    opcode, operator.read_table(4), inputs
-                )
+                result = self._add_window_operator(opcode, operator.read_table(4), inputs)
             case Opcode.ADD:
                 result = graph.add_node("Add", [source, self.names[inputs[1]]])
             case Opcode.RELU:
@@ -196,25 +179,19 @@ class TfliteTranslator:
                 result = graph.add_node("PRelu", [source, slopes])
             case Opcode.PAD:
                 pads = self.constants[inputs[1]][NHWC_TO_NCHW].T.ravel()
-                result = graph.add_node(
-                    "Pad", [source, graph.add_constant(pads, np.int64)]
-                )
+                result = graph.add_node("Pad", [source, graph.add_constant(pads, np.int64)])
             case Opcode.RESIZE_BILINEAR:
                 result = self._add_resize(operator.read_table(4), source, output_shape)
             case Opcode.RESHAPE if len(output_shape) != IMAGE_RANK:
                 shape = graph.add_constant(output_shape, np.int64)
-                result = graph.add_node(
-                    "Reshape", [self._restore_layout(inputs[0]), shape]
-                )
+                result = graph.add_node("Reshape", [self._restore_layout(inputs[0]), shape])
             case _:
                 raise NotImplementedError(
                     f"opcode={opcode.name} with output_shape={output_shape} is unsupported"
                 )
         return result
 
-    def _add_window_operator(
-        self, opcode: Opcode, options: SchemaTable, inputs: list[int]
-    ) -> str:
+    def _add_window_operator(self, opcode: Opcode, options: SchemaTable, inputs: list[int]) -> str:
         source, input_shape = self.names[inputs[0]], self.shapes[inputs[0]]
         strides = [options.read_scalar(2), options.read_scalar(1)]
         if opcode == Opcode.MAX_POOL_2D:
@@ -222,11 +199,7 @@ class TfliteTranslator:
         else:
             kernel_size = self.shapes[inputs[1]][1:3]
         is_valid = options.read_scalar(0, number_types.Int8Flags) == PADDING_VALID
-        pads = (
-            [0] * 4
-            if is_valid
-            else compute_same_pads(input_shape[1:3], kernel_size, strides)
-        )
+        pads = [0] * 4 if is_valid else compute_same_pads(input_shape[1:3], kernel_size, strides)
         window: dict[str, Any] = {
             "kernel_shape": kernel_size,
             "strides": strides,
@@ -236,30 +209,19 @@ class TfliteTranslator:
             return self.graph.add_node("MaxPool", [source], **window)
 
         is_depthwise = opcode == Opcode.DEPTHWISE_CONV_2D
-        kernel = self.constants[inputs[1]].transpose(
-            [3, 0, 1, 2] if is_depthwise else NHWC_TO_NCHW
-        )
-        parameters = [
-            self.graph.add_constant(item)
-            for item in (kernel, self.constants[inputs[2]])
-        ]
+        kernel = self.constants[inputs[1]].transpose([3, 0, 1, 2] if is_depthwise else NHWC_TO_NCHW)
+        parameters = [self.graph.add_constant(item) for item in (kernel, self.constants[inputs[2]])]
         group_count = input_shape[3] if is_depthwise else 1
-        return self.graph.add_node(
-            "Conv", [source, *parameters], group=group_count, **window
-        )
+        return self.graph.add_node("Conv", [source, *parameters], group=group_count, **window)
 
-    def _add_resize(
-        self, options: SchemaTable, source: str, output_shape: list[int]
-    ) -> str:
+    def _add_resize(self, options: SchemaTable, source: str, output_shape: list[int]) -> str:
         if options.read_scalar(2, number_types.BoolFlags):
             mode = "align_corners"
         elif options.read_scalar(3, number_types.BoolFlags):
             mode = "half_pixel"
         else:
             mode = "asymmetric"
-        sizes = self.graph.add_constant(
-            [output_shape[axis] for axis in NHWC_TO_NCHW], np.int64
-        )
+        sizes = self.graph.add_constant([output_shape[axis] for axis in NHWC_TO_NCHW], np.int64)
         return self.graph.add_node(
             "Resize",
             [source, "", "", sizes],
@@ -267,19 +229,13 @@ class TfliteTranslator:
             coordinate_transformation_mode=mode,
         )
 
-    def _add_activation(
-        self, opcode: Opcode, operator: SchemaTable, source: str
-    ) -> str:
+    def _add_activation(self, opcode: Opcode, operator: SchemaTable, source: str) -> str:
         if opcode not in ACTIVATION_FIELD_INDICES or not operator.get_offset(4):
             return source
         field_index = ACTIVATION_FIELD_INDICES[opcode]
-        activation = operator.read_table(4).read_scalar(
-            field_index, number_types.Int8Flags
-        )
+        activation = operator.read_table(4).read_scalar(field_index, number_types.Int8Flags)
         if activation == ACTIVATION_NONE:
             return source
         if activation == ACTIVATION_RELU:
             return self.graph.add_node("Relu", [source])
-        raise NotImplementedError(
-            f"activation={activation} is unsupported; expected NONE or RELU"
-        )
+        raise NotImplementedError(f"activation={activation} is unsupported; expected NONE or RELU")

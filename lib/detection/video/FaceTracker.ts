@@ -69,7 +69,8 @@ export class FaceTracker {
     return this.face;
   }
 
-  private updateRegion(timestampMs: number): void {
+  /** Also call this for a repeated sample, or a lost face's static region would be kept forever. */
+  updateRegion(timestampMs: number): void {
     const { contentRegion } = this.video;
     if (this.face) {
       this.lastSeenMs = timestampMs;

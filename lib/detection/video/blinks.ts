@@ -1,36 +1,38 @@
-/** Blinks from the eye aspect ratio (Soukupová and Čech, 2016). */
-import { EYE_CONTOURS, getDistance } from '../face/faceGeometry';
-import type { Point } from '../image';
-import type { FaceObservation } from './recordVideoSeries';
-import { computeMean, computeMedian } from './statistics';
+/**
+ * blinkRate. A talking person blinks about 26 times a minute. Generated faces spread more widely:
+ * one animated from a photo may never blink, and the eyes of an unstable swap flutter.
+ */
+import type { FaceObservation } from './faceObservation';
+import { computeMedian } from './statistics';
 
 /** The open-eye baseline is local, because gaze, pose and smiles change it within seconds. */
 const BASELINE_RADIUS_MS = 1000;
 /** Fractions of the baseline. The gap between the two keeps jitter from counting twice. */
-export const CLOSED_OPENNESS = 0.7;
-const REOPENED_OPENNESS = 0.85;
+const CLOSED_OPENNESS = 0.8;
+const REOPENED_OPENNESS = 0.9;
 /** A longer closure is a downward glance or a squint. */
 const MAX_BLINK_DURATION_MS = 700;
 
-export type EyeObservation = Pick<FaceObservation, 'timestampMs' | 'eyeAspectRatios'>;
+const MEAN_BLINKS_PER_MINUTE = 26;
+/** Shapes of the gamma distributions of blink rates. A lower shape is a wider spread. */
+const HUMAN_RATE_SHAPE = 4;
+const GENERATED_RATE_SHAPE = 1;
 
-/** Returns each eye's height divided by its width. */
-export function measureEyeAspectRatios(landmarks: Point[]): number[] {
-  return EYE_CONTOURS.map((contour) => {
-    const [corner, upper1, upper2, otherCorner, lower2, lower1] = contour.map((i) => landmarks[i]);
-    const height = (getDistance(upper1, lower1) + getDistance(upper2, lower2)) / 2;
-    return height / getDistance(corner, otherCorner);
-  });
-}
+export type EyeObservation = Omit<FaceObservation, 'skinColors'>;
 
-/** Returns the eye aspect ratio of each observation as a fraction of the local baseline. */
+/**
+ * Returns each observation's openness as a fraction of the local baseline. The face mesh closes its
+ * eyelids only partly on a closed eye, so the eye aspect ratio is multiplied by the eye's darkness.
+ */
 export function computeOpenness(observations: EyeObservation[]): number[] {
-  const ratios = observations.map(({ eyeAspectRatios }) => computeMean(eyeAspectRatios));
+  const values = observations.map(
+    ({ eyeAspectRatio, eyeDarkness }) => eyeAspectRatio * eyeDarkness,
+  );
   let [start, end] = [0, 0];
   return observations.map(({ timestampMs }, index) => {
     while (observations[start].timestampMs < timestampMs - BASELINE_RADIUS_MS) start++;
     while (observations[end]?.timestampMs <= timestampMs + BASELINE_RADIUS_MS) end++;
-    return ratios[index] / computeMedian(ratios.slice(start, end));
+    return values[index] / computeMedian(values.slice(start, end));
   });
 }
 
@@ -47,4 +49,23 @@ export function countBlinks(observations: EyeObservation[]): number {
     }
   }
   return blinkCount;
+}
+
+/** The negative binomial distribution: a Poisson count whose rate is gamma distributed. */
+function computeLogLikelihood(blinkCount: number, expectedCount: number, shape: number): number {
+  const total = expectedCount + shape;
+  let logLikelihood = shape * Math.log(shape / total);
+  for (let count = 1; count <= blinkCount; count++) {
+    logLikelihood += Math.log(((shape + count - 1) / count) * (expectedCount / total));
+  }
+  return logLikelihood;
+}
+
+/** Positive when `blinkCount` is more likely of a generated face than of a person. */
+export function computeBlinkLogLikelihoodRatio(blinkCount: number, durationMs: number): number {
+  const expectedCount = (MEAN_BLINKS_PER_MINUTE * durationMs) / 60_000;
+  return (
+    computeLogLikelihood(blinkCount, expectedCount, GENERATED_RATE_SHAPE) -
+    computeLogLikelihood(blinkCount, expectedCount, HUMAN_RATE_SHAPE)
+  );
 }

@@ -1,5 +1,8 @@
-/** Remote photoplethysmography by the plane-orthogonal-to-skin method (Wang et al., 2017). */
-import type { FaceObservation } from './recordVideoSeries';
+/**
+ * rppgHeartbeat, by the plane-orthogonal-to-skin method (Wang et al., 2017). Blood changes the
+ * colour of the whole face periodically; a generator changes it too, but without a period.
+ */
+import type { FaceObservation } from './faceObservation';
 import {
   clamp,
   computeCorrelation,
@@ -10,17 +13,19 @@ import {
   subtractMean,
 } from './statistics';
 
-const GRID_RATE_HZ = 15;
+const GRID_RATE_HZ = 20;
 /** 1.6 s, which holds one cardiac cycle at the lowest rate. */
-const PROJECTION_WINDOW_LENGTH = 24;
+const PROJECTION_WINDOW_LENGTH = 32;
 /** 4 s. A fixed window keeps the signal-to-noise ratio independent of the video's length. */
-const SPECTRUM_WINDOW_LENGTH = 60;
+const SPECTRUM_WINDOW_LENGTH = 80;
 const MIN_BPM = 42;
 const MAX_BPM = 180;
 /** The half-width of a tapered 4 s window's spectral peak. */
 const PEAK_RADIUS_BPM = 15;
 /** A colour step above this multiple of the median step is a cut or a tracking jump. */
 const MAX_STEP_TO_MEDIAN_RATIO = 5;
+/** Compressed video with no visible pulse rarely reaches this signal-to-noise ratio. */
+const CLEAR_PULSE_DB = 3;
 /** Keeps logarithms and ratios finite on a constant colour. */
 const EPSILON = 1e-12;
 
@@ -32,8 +37,6 @@ export interface Pulse {
   signalToNoiseDb: number;
   /** The mean correlation between the skin patches' waveforms. */
   patchCorrelation: number;
-  /** The waveform's standard deviation, as a fraction of the skin's brightness. */
-  amplitude: number;
 }
 
 function limitSteps(values: number[]): number[] {
@@ -145,6 +148,11 @@ export function estimatePulse(observations: SkinObservation[]): Pulse {
         computeCorrelation(patch, patches[(index + 1) % patches.length]),
       ),
     ),
-    amplitude: computeDeviation(waveform),
   };
+}
+
+/** Positive for a face-wide colour change with no period, and negative for a pulse. */
+export function computeFlicker(pulse: Pulse): number {
+  const aperiodicity = clamp(1 - pulse.signalToNoiseDb / CLEAR_PULSE_DB, -1, 1);
+  return aperiodicity * Math.max(0, pulse.patchCorrelation);
 }

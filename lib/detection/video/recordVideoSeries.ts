@@ -2,26 +2,16 @@ import { throwIfAborted } from '../abort';
 import type { VideoInput, VideoSample } from '../Engine';
 import type { FaceModels } from '../face/faceModels';
 import type { Pixels, Rectangle } from '../image';
-import { measureEyeAspectRatios } from './blinks';
+import { observeFace, type FaceObservation } from './faceObservation';
 import { FaceTracker } from './FaceTracker';
 import { buildPyramid, type Pyramid } from './opticalFlow';
-import { measureSkinColors, type Rgb } from './skinColor';
 import { followTextures, type TextureTrack } from './textureTracks';
 
 /** Repeats are compared on every 13th pixel; a prime stride covers every column. */
 const COMPARISON_STRIDE_BYTES = 4 * 13;
+/** Optical flow is the costliest step, so it uses the first three of every five new frames. */
 const FLOW_FRAME_COUNT = 3;
-
-export interface FaceObservation {
-  timestampMs: number;
-  skinColors: Rgb[];
-  eyeAspectRatios: number[];
-}
-
-export interface TextureObservation {
-  hasFace: boolean;
-  tracks: TextureTrack[];
-}
+const FLOW_CYCLE_LENGTH = 5;
 
 /** The measurements that remain of a video once its samples are gone. */
 export interface VideoSeries {
@@ -29,7 +19,8 @@ export interface VideoSeries {
   /** Samples that differ from the preceding sample of the same region. */
   changedSampleCount: number;
   faces: FaceObservation[];
-  textures: TextureObservation[];
+  /** The tracks of each frame that optical flow ran on. */
+  textures: TextureTrack[][];
 }
 
 export interface RecordOptions {
@@ -57,33 +48,31 @@ export async function recordVideoSeries(
   const series: VideoSeries = { sampleCount: 0, changedSampleCount: 0, faces: [], textures: [] };
   const tracker = new FaceTracker(faceModels, video);
   let previous: VideoSample | null = null;
-  let pyramids: Pyramid[] = [];
+  const pyramids: Pyramid[] = [];
+  let cycleIndex = 0;
 
   tracker.startSampling();
   for await (const sample of video.sampler.samples) {
     throwIfAborted(abortSignal);
     series.sampleCount++;
     if (previous && isSameRectangle(previous.region, sample.region)) {
-      if (hasSameGreen(previous.pixels, sample.pixels)) continue;
+      if (hasSameGreen(previous.pixels, sample.pixels)) {
+        tracker.updateRegion(sample.timestampMs);
+        continue;
+      }
       series.changedSampleCount++;
+      cycleIndex = (cycleIndex + 1) % FLOW_CYCLE_LENGTH;
     } else {
-      pyramids = [];
+      cycleIndex = 0;
     }
     previous = sample;
 
     // The model run between the pyramid and the flow keeps each synchronous stretch short.
-    pyramids.push(buildPyramid(sample.pixels));
+    if (cycleIndex < FLOW_FRAME_COUNT) pyramids[cycleIndex] = buildPyramid(sample.pixels);
     const face = await tracker.trackFace(sample);
-    if (face) {
-      series.faces.push({
-        timestampMs: sample.timestampMs,
-        skinColors: measureSkinColors(sample, face.landmarks),
-        eyeAspectRatios: measureEyeAspectRatios(face.landmarks),
-      });
-    }
-    if (pyramids.length === FLOW_FRAME_COUNT) {
-      series.textures.push({ hasFace: face !== null, tracks: followTextures(pyramids) });
-      pyramids = pyramids.slice(-1);
+    if (face) series.faces.push(observeFace(sample, face.landmarks));
+    if (cycleIndex === FLOW_FRAME_COUNT - 1) {
+      series.textures.push(followTextures(pyramids));
     }
     onSample?.(series.sampleCount - 1, face !== null);
   }

@@ -1,5 +1,8 @@
+import videoHeads from '@/assets/models/videoSignals.json';
+
 import type { VideoInput } from '../Engine';
 import type { FaceModels } from '../face/faceModels';
+import { roundScore } from '../fusion';
 import {
   createNotApplicableScore,
   createSignalScore,
@@ -7,9 +10,11 @@ import {
   type SignalScore,
   type VideoSignalKey,
 } from '../signalScore';
+import { measureVideoSignals } from './measureVideoSignals';
 import { recordVideoSeries } from './recordVideoSeries';
+import { scoreMeasurement } from './videoHead';
 
-const SAMPLES_PER_SIGNAL_REPORT = 15;
+const SAMPLES_PER_SIGNAL_REPORT = 20;
 
 export interface VideoScoreOptions {
   abortSignal?: AbortSignal;
@@ -28,13 +33,15 @@ export async function scoreVideoSignals(
     onSample(sampleIndex, hasFace) {
       const reportIndex = sampleIndex / SAMPLES_PER_SIGNAL_REPORT;
       if (!Number.isInteger(reportIndex)) return;
-      onSignalStart?.(hasFace ? VIDEO_SIGNAL_KEYS[reportIndex % 3] : 'textureOpticalFlow');
+      const key = VIDEO_SIGNAL_KEYS[reportIndex % VIDEO_SIGNAL_KEYS.length];
+      onSignalStart?.(hasFace ? key : 'textureOpticalFlow');
     },
   });
-  // The heads are not fitted yet, so an applicable signal carries no evidence.
-  return VIDEO_SIGNAL_KEYS.map((key) =>
-    key !== 'textureOpticalFlow' && series.faces.length === 0
-      ? createNotApplicableScore(key, 'noFace')
-      : createSignalScore(key, 0.5),
-  );
+  const measurements = measureVideoSignals(series);
+  return VIDEO_SIGNAL_KEYS.map((key) => {
+    const measurement = measurements[key];
+    return typeof measurement === 'string'
+      ? createNotApplicableScore(key, measurement)
+      : createSignalScore(key, roundScore(scoreMeasurement(videoHeads[key], measurement)));
+  });
 }

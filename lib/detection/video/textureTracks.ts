@@ -14,9 +14,9 @@ const MIN_CONTRAST = 1;
 
 /** One patch of a frame, followed into the previous and the next frame. */
 export interface TextureTrack {
-  contrast: number;
   backward: Point;
   forward: Point;
+  /** Mean squares of the two motion-compensated residuals, and their mean product. */
   backwardEnergy: number;
   forwardEnergy: number;
   crossEnergy: number;
@@ -29,13 +29,11 @@ function computeMeanProduct(first: Float32Array, second: Float32Array): number {
 }
 
 function followPatch(patch: Patch, previous: Pyramid, next: Pyramid): TextureTrack | null {
-  const contrast = getPatchContrast(patch);
-  if (contrast < MIN_CONTRAST) return null;
+  if (getPatchContrast(patch) < MIN_CONTRAST) return null;
   const backward = trackPatch(patch, previous);
   const forward = backward && trackPatch(patch, next);
   if (!backward || !forward) return null;
   return {
-    contrast,
     backward: backward.displacement,
     forward: forward.displacement,
     backwardEnergy: computeMeanProduct(backward.residuals, backward.residuals),
@@ -44,7 +42,10 @@ function followPatch(patch: Patch, previous: Pyramid, next: Pyramid): TextureTra
   };
 }
 
-/** Follows a grid of patches from the middle one of three frames of the same screen region. */
+/**
+ * Follows a grid of patches from the middle one of three frames of the same screen region. The grid
+ * spans the central half, which is the face in a face region and rarely a caption or a watermark.
+ */
 export function followTextures([previous, middle, next]: Pyramid[]): TextureTrack[] {
   const [{ width, height }] = middle;
   const tracks: TextureTrack[] = [];
