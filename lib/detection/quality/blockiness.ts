@@ -15,7 +15,10 @@ const MAX_STEP_LEVELS = 4;
 const MIN_BLOCK_SIDE_PX = 7;
 const MAX_BLOCK_SIDE_PX = 36;
 const NOISE_FLOOR_FACTOR = 3;
-const MIN_VISIBLE_AMPLITUDE_LEVELS = 0.13;
+const MIN_SCALED_AMPLITUDE_LEVELS = 0.1;
+/** No scaling has softened the steps of an 8 px grid, so they show even at JPEG quality 75. */
+const MIN_UNSCALED_AMPLITUDE_LEVELS = 0.15;
+const MAX_UNSCALED_BLOCK_SIDE_PX = 9;
 
 export async function hasVisibleBlocks(image: ImageSource, region: Rectangle): Promise<boolean> {
   const columnCount = Math.floor(Math.min(region.width, MAX_STRIP_WIDTH_PX) / REDUCTION);
@@ -26,10 +29,12 @@ export async function hasVisibleBlocks(image: ImageSource, region: Rectangle): P
     const strip = centreWindow(region, centre, stripSize);
     strips.push(await readLuma(image, strip, { width: columnCount, height: STRIP_ROW_COUNT }));
   }
-  const { amplitude, medianAmplitude } = findSpectralPeak(
+  const { frequency, amplitude, medianAmplitude } = findSpectralPeak(
     computeDifferenceProfile(strips, 1, MAX_STEP_LEVELS),
     REDUCTION / MAX_BLOCK_SIDE_PX,
     REDUCTION / MIN_BLOCK_SIDE_PX,
   );
-  return amplitude - NOISE_FLOOR_FACTOR * medianAmplitude >= MIN_VISIBLE_AMPLITUDE_LEVELS;
+  const isUnscaled = REDUCTION / frequency <= MAX_UNSCALED_BLOCK_SIDE_PX;
+  const minAmplitude = isUnscaled ? MIN_UNSCALED_AMPLITUDE_LEVELS : MIN_SCALED_AMPLITUDE_LEVELS;
+  return amplitude - NOISE_FLOOR_FACTOR * medianAmplitude >= minAmplitude;
 }

@@ -19,6 +19,8 @@ const MAX_TRACE_DIFFERENCE_LEVELS = 12;
 const MIN_TRACE_FREQUENCY = 0.06;
 const NYQUIST_FREQUENCY = 0.5;
 const MIN_TRACE_MODULATION_DEPTH = 0.3;
+/** A smaller source is not borderline, so a longer period is the block grid of a codec. */
+const MIN_TRACED_SHORT_SIDE_PX = 140;
 /** The error of the estimated source size, so that a source of exactly 256 px passes. */
 const SOURCE_SIZE_ERROR_PX = 4;
 
@@ -61,6 +63,7 @@ async function hasLowResolutionTrace(
   const sourceShortSide = frequency * getShortSide(region);
   return (
     amplitude > MIN_TRACE_MODULATION_DEPTH * getMean(profile) &&
+    sourceShortSide > MIN_TRACED_SHORT_SIDE_PX &&
     sourceShortSide < MIN_SHORT_SIDE_PX - SOURCE_SIZE_ERROR_PX
   );
 }

@@ -1,5 +1,10 @@
 import { getShortSide, type Rectangle } from '../image';
-import { findBlankRegion, getBlackShare, isUniform, MIN_PLAYER_BLACK_SHARE } from './findBlankRegion';
+import {
+  findBlankRegion,
+  getBlackShare,
+  isUniform,
+  MIN_PLAYER_BLACK_SHARE,
+} from './findBlankRegion';
 import { findContentRegion, MIN_MOVING_SHARE, readPreview } from './findContentRegion';
 import { getChangedShare, type LumaPlane } from './lumaPlane';
 import {

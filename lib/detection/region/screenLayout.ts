@@ -43,17 +43,18 @@ export function mapToScreen({ overview, searchArea }: ScreenLayout, box: Rectang
   return mapRectangle(box, getBounds(overview), searchArea);
 }
 
-/** Whether `box` spans the screen and has a faint pattern, but nothing else, along both sides. */
+/** Whether `box` spans the screen, whose two sides show a faint pattern and nothing else. */
 function hasWallpaperMargins(overview: LumaPlane, box: Rectangle): boolean {
-  const columns = [box.x + 1, box.x + box.width - 2].map((x) => getLine(overview, box, 'x', x));
+  const columns = [1, overview.width - 2].map((x) => getLine(overview, box, 'x', x));
   return (
     box.width >= MIN_WALLPAPER_WIDTH_FRACTION * overview.width &&
+    columns.some((column) => getFlatLuma(column, FLAT_TOLERANCE_LEVELS) === null) &&
     columns.every((column) => getFlatLuma(column, WALLPAPER_TOLERANCE_LEVELS) !== null)
   );
 }
 
 /** A patterned wallpaper has few flat lines, so the strict search takes a chat for a picture. */
-export function searchOverview(overview: LumaPlane): PictureSearch {
+function searchOverview(overview: LumaPlane): PictureSearch {
   const strict = findPictures(overview, FLAT_TOLERANCE_LEVELS);
   const suspects = strict.pictures.filter(({ box }) => hasWallpaperMargins(overview, box));
   if (suspects.length === 0) return strict;
