@@ -12,17 +12,14 @@ async function readScannedImage(preview: PreviewPage, file: Uint8Array) {
   await preview.shareFile(file);
   await preview.readVerdict();
   const thumbnail = preview.phone.locator('img[src^="blob:"]').first();
-  const dataUrl = await thumbnail.evaluate((image: HTMLImageElement) =>
-    image.decode().then(() => {
-      const canvas = document.createElement('canvas');
-      canvas.width = image.naturalWidth;
-      canvas.height = image.naturalHeight;
-      canvas.getContext('2d')?.drawImage(image, 0, 0);
-      return canvas.toDataURL();
-    }),
+  const bytes = await thumbnail.evaluate((image: HTMLImageElement) =>
+    fetch(image.src)
+      .then((response) => response.arrayBuffer())
+      .then((buffer) => Array.from(new Uint8Array(buffer))),
   );
-  const png = Buffer.from(dataUrl.split(',')[1], 'base64');
-  const { data, info } = await sharp(png).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(Buffer.from(bytes))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, color: [...data.subarray(0, 3)] };
 }
 
