@@ -8,12 +8,12 @@ import { launchChromium } from '@/test/browser/support/launchChromium';
 import { servePreview } from '@/test/browser/support/servePreview';
 
 import { captureScenario, type Display } from './screenshots/captureScenario';
-import { publishScreenshots } from './screenshots/publishScreenshots';
+import { PUBLISHED_NAMES, publishScreenshots } from './screenshots/publishScreenshots';
 
-const USAGE = `Usage: npm run screenshots -- [--docs] [FILTER...]
+const USAGE = `Usage: npm run screenshots -- [FILTER... | --docs]
 
 Renders each scenario whose DISPLAY/NAME contains a FILTER to output/screenshots/DISPLAY/NAME.png.
-  --docs  also updates docs/screenshots from the regular display's images`;
+  --docs  renders only the main screens, and updates docs/screenshots`;
 
 const DISPLAYS: Display[] = [
   { name: 'regular', width: 412, height: 915, fontScale: 1 },
@@ -32,7 +32,9 @@ async function main(): Promise<void> {
   if (values.help) return console.log(USAGE);
 
   const isSelected = (label: string): boolean =>
-    filters.length === 0 || filters.some((filter) => label.includes(filter));
+    values.docs
+      ? PUBLISHED_NAMES.some((name) => label === `${DISPLAYS[0].name}/${name}`)
+      : filters.length === 0 || filters.some((filter) => label.includes(filter));
   const jobs = Object.keys(SCENARIOS)
     .map((name) => ({
       name,

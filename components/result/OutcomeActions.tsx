@@ -9,10 +9,13 @@ export interface OutcomeActionsProps {
 }
 
 export function OutcomeActions({ onDone, onScanAgain }: OutcomeActionsProps): ReactElement {
+  if (!onScanAgain) return <Button label="Done" onPress={onDone} />;
   return (
-    <ButtonRow>
-      {onScanAgain && <Button label="Scan again" variant="secondary" onPress={onScanAgain} />}
-      <Button label="Done" onPress={onDone} />
-    </ButtonRow>
+    <ButtonRow
+      buttons={[
+        { label: 'Scan again', variant: 'secondary', onPress: onScanAgain },
+        { label: 'Done', onPress: onDone },
+      ]}
+    />
   );
 }

@@ -30,7 +30,7 @@ export function Banner({
       ]}
     >
       {!isTextLarge && <Icon name={icon} color={color} />}
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" style={selectStyles(styles, 'text', { fillsRow: !isTextLarge })}>
         {text}
       </Text>
       {action && <Button variant="link" {...action} />}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.banner,
   },
   stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
-  text: { flexGrow: 1, paddingVertical: spacing.md },
+  fillsRow: { flex: 1 },
+  text: { paddingVertical: spacing.md },
 });

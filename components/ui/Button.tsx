@@ -7,12 +7,13 @@ import { Text } from './Text';
 import { colors, MIN_TOUCH_TARGET, radius, spacing } from './theme';
 import { useIsTextLarge } from './useIsTextLarge';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: 'primary' | 'secondary' | 'destructive' | 'link';
   icon?: IconName;
   disabled?: boolean;
+  fillsRow?: boolean;
 }
 
 export function Button({
@@ -21,6 +22,7 @@ export function Button({
   variant = 'primary',
   icon,
   disabled = false,
+  fillsRow = false,
 }: ButtonProps): ReactElement {
   const isLink = variant === 'link';
   const color = isLink ? colors.accent : colors.text;
@@ -31,7 +33,11 @@ export function Button({
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) =>
-        selectStyles(styles, 'button', variant, { filled: !isLink, dimmed: pressed || disabled })
+        selectStyles(styles, 'button', variant, {
+          filled: !isLink,
+          fillsRow,
+          dimmed: pressed || disabled,
+        })
       }
     >
       {icon && !isTextLarge && <Icon name={icon} color={color} />}
@@ -45,11 +51,11 @@ export function Button({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   filled: {
-    flexGrow: 1,
     minHeight: 52,
     padding: spacing.sm,
     borderRadius: radius.button,
   },
+  fillsRow: { flex: 1 },
   primary: { backgroundColor: colors.button },
   secondary: { backgroundColor: colors.raised },
   destructive: { backgroundColor: colors.destructive },

@@ -1,18 +1,20 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button, type ButtonProps } from './Button';
 import { spacing } from './theme';
 
-/** Lays out buttons side by side, at equal widths. */
-export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+/** Lays out buttons side by side, at equal widths and heights. */
+export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {buttons.map((button) => (
+        <Button key={button.label} {...button} fillsRow />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
 });

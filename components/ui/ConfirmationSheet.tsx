@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Sheet } from './Sheet';
 
@@ -34,20 +33,22 @@ export function ConfirmationSheet({
   return (
     <Sheet title={title} subtitle={subtitle}>
       {children}
-      <ButtonRow>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          disabled={isPending}
-          onPress={navigation.goBack}
-        />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          disabled={isPending}
-          onPress={confirmAndClose}
-        />
-      </ButtonRow>
+      <ButtonRow
+        buttons={[
+          {
+            label: 'Cancel',
+            variant: 'secondary',
+            disabled: isPending,
+            onPress: navigation.goBack,
+          },
+          {
+            label: confirmLabel,
+            variant: isDestructive ? 'destructive' : 'primary',
+            disabled: isPending,
+            onPress: confirmAndClose,
+          },
+        ]}
+      />
     </Sheet>
   );
 }

@@ -29,7 +29,9 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={selected}
             onPress={() => onSelect(value)}
-            style={({ pressed }) => selectStyles(styles, 'segment', { pressed, selected })}
+            style={({ pressed }) =>
+              selectStyles(styles, 'segment', { fillsRow: !isTextLarge, pressed, selected })
+            }
           >
             <Text variant="calloutStrong" color={selected ? colors.text : colors.mutedText}>
               {title}
@@ -48,12 +50,12 @@ const styles = StyleSheet.create({
   control: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
   stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.banner,
   },
+  fillsRow: { flexGrow: 1 },
   pressed: { backgroundColor: translucentColors.pressed },
   selected: { backgroundColor: colors.border },
 });

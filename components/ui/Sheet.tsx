@@ -68,7 +68,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
             </Text>
           </View>
         </GestureDetector>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
           {subtitle && (
             <Text variant="callout" color={colors.mutedText} isCentered>
               {subtitle}
@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
+  // Yoga, unlike CSS, lets a growing child stretch a content-sized parent to the full height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   body: { gap: spacing.lg, paddingTop: spacing.sm },
 });

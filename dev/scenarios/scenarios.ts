@@ -114,6 +114,8 @@ export const SCENARIOS: Record<string, Scenario> = {
   'failure-no-picture': showFailure('noPicture'),
   'failure-engine': showFailure('engineUnavailable'),
   'failure-unexpected': showFailure('unexpected'),
+  // An unknown error code makes the screen throw, which reaches the error boundary.
+  'failure-render': showFailure('unknown' as ScanErrorCode),
 
   history: showHistory({}),
   'history-swiped': showHistory({}, { swipe: 'ORGANIC' }),

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { colors } from '@/components/ui/theme';
 
 const OVERVIEW_NAMES = ['home', 'scanning', 'result', 'result-scrolled', 'history'];
-const PUBLISHED_NAMES = [
+export const PUBLISHED_NAMES = [
   ...OVERVIEW_NAMES,
   'onboarding',
   'result-provenance-disagrees',
