@@ -8,7 +8,7 @@ import { computeMedian } from './statistics';
 /** The open-eye baseline is local, because gaze, pose and smiles change it within seconds. */
 const BASELINE_RADIUS_MS = 1000;
 /** Fractions of the baseline. The gap between the two keeps jitter from counting twice. */
-const CLOSED_OPENNESS = 0.8;
+const CLOSED_OPENNESS = 0.75;
 const REOPENED_OPENNESS = 0.9;
 /** A longer closure is a downward glance or a squint. */
 const MAX_BLINK_DURATION_MS = 700;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeBlinkLogLikelihoodRatio, countBlinks, type EyeObservation } from '../blinks';
 
@@ -37,7 +37,7 @@ describe('countBlinks', () => {
   });
 
   it('counts jitter around the threshold once', () => {
-    const closure = [0.75, 0.85, 0.75, 0.85, 0.75];
+    const closure = [0.7, 0.85, 0.7, 0.85, 0.7];
 
     expect(countBlinks(createEyeSeries((ms) => closure[ms / 50 - 40] ?? 1))).toBe(1);
   });

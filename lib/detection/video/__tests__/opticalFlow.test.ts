@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Point } from '../../image';
 import { buildPyramid, createPatch, trackPatch, type Patch, type Pyramid } from '../opticalFlow';

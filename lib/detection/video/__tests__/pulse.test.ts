@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Rgb } from '../faceObservation';
 import { estimatePulse, type SkinObservation } from '../pulse';
