@@ -142,6 +142,10 @@ describe.each(moduleNames)('module %s', (moduleName) => {
   });
 });
 
+test('every Coroutine lambda has an arrow, without which its overload is ambiguous', () => {
+  expect(allKotlin).not.toMatch(/ Coroutine \{(?!.*->)/);
+});
+
 test('Kotlin limits a shared file to MAX_FILE_BYTES', () => {
   const factors = /const val MAX_FILE_BYTES = (.+)/.exec(allKotlin)![1].split('*').map(Number);
 
