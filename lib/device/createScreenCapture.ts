@@ -7,6 +7,7 @@ import {
 } from '@/lib/scan/ScreenCapture';
 import { screenCaptureModule, type EndEvent } from '@/modules/screen-capture';
 
+import { BitmapImage } from './BitmapImage';
 import { DeviceCaptureSession } from './DeviceCaptureSession';
 
 const NOTIFICATION = {
@@ -49,7 +50,7 @@ export function createScreenCapture(): ScreenCapture {
   screenCaptureModule.addListener('onFrame', (event) => {
     const request = findRequest(event.sessionId);
     if (request) request.session.addFrame(event);
-    else event.bitmap.release();
+    else new BitmapImage(event.bitmap).release();
   });
   screenCaptureModule.addListener('onSample', (event) => {
     findRequest(event.sessionId)?.session.addSample(event);

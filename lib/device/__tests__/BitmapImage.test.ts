@@ -7,26 +7,30 @@ import { bitmapDecoder, BitmapImage, MAX_DECODED_PIXEL_COUNT } from '../BitmapIm
 
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('@/modules/bitmap-pixels', () => ({
-  bitmapPixelsModule: { decode: jest.fn(), readPixels: jest.fn() },
+  bitmapPixelsModule: { decode: jest.fn(), readPixels: jest.fn(), recycleBitmap: jest.fn() },
 }));
 
 const REGION = { x: 10, y: 20, width: 600, height: 600 };
 const OUTPUT_SIZE = { width: 128, height: 128 };
 const BYTES = Uint8Array.of(1, 2, 3, 255);
-const { decode, readPixels } = jest.mocked(bitmapPixelsModule);
+const { decode, readPixels, recycleBitmap } = jest.mocked(bitmapPixelsModule);
 
 function createFixture() {
   const bitmap = createFakeBitmap(1000, 800);
   const renderedBitmap = createFakeBitmap(OUTPUT_SIZE.width, OUTPUT_SIZE.height);
+  const croppedBitmap = createFakeBitmap(REGION.width, REGION.height);
   const context = {
     crop: jest.fn(),
     resize: jest.fn(),
     release: jest.fn(),
-    renderAsync: jest.fn().mockResolvedValue(renderedBitmap),
+    renderAsync: jest.fn(),
   };
+  context.renderAsync.mockImplementation(async () =>
+    context.resize.mock.calls.length === 0 ? croppedBitmap : renderedBitmap,
+  );
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   readPixels.mockResolvedValue(BYTES);
-  return { image: new BitmapImage(bitmap), bitmap, renderedBitmap, context };
+  return { image: new BitmapImage(bitmap), bitmap, croppedBitmap, renderedBitmap, context };
 }
 
 afterEach(() => jest.resetAllMocks());
@@ -59,13 +63,22 @@ test('skips a crop that covers the whole image', async () => {
   expect(context.crop).not.toHaveBeenCalled();
 });
 
-test('releases the intermediates, and not the source, when reading fails', async () => {
-  const { image, bitmap, context, renderedBitmap } = createFixture();
+test('copies an image that is extracted whole and unscaled', async () => {
+  const { image, context } = createFixture();
+
+  await image.extractRegion({ x: 0, y: 0, width: 1000, height: 800 }, image);
+
+  expect(context.crop).toHaveBeenCalledWith({ originX: 0, originY: 0, width: 1000, height: 800 });
+});
+
+test('recycles the intermediates, and not the source, when reading fails', async () => {
+  const { image, bitmap, context, croppedBitmap, renderedBitmap } = createFixture();
   readPixels.mockRejectedValue(new Error('out of memory'));
 
   await expect(image.readRegion(REGION, OUTPUT_SIZE)).rejects.toThrow('out of memory');
 
-  expect(context.release).toHaveBeenCalledTimes(1);
+  expect(context.release).toHaveBeenCalledTimes(2);
+  expect(recycleBitmap.mock.calls).toEqual([[croppedBitmap], [renderedBitmap]]);
   expect(renderedBitmap.release).toHaveBeenCalledTimes(1);
   expect(bitmap.release).not.toHaveBeenCalled();
 });
@@ -87,6 +100,38 @@ test('keeps an extracted region displayable after its source is released', async
 
   expect(await thumbnail.getDisplaySource()).toBe(renderedBitmap);
   expect(renderedBitmap.release).not.toHaveBeenCalled();
+});
+
+test('recycles the bitmap once on release', () => {
+  const { image, bitmap } = createFixture();
+
+  image.release();
+  image.release();
+
+  expect(recycleBitmap.mock.calls).toEqual([[bitmap]]);
+  expect(bitmap.release).toHaveBeenCalledTimes(1);
+});
+
+test('defers recycling until the pending native calls have settled', async () => {
+  const { image, bitmap } = createFixture();
+  const calls = [image.readRegion(REGION, REGION), image.extractRegion(REGION, REGION)];
+
+  image.release();
+  const earlyRecycleCount = recycleBitmap.mock.calls.length;
+  await Promise.all(calls);
+
+  expect(earlyRecycleCount).toBe(0);
+  expect(recycleBitmap.mock.calls).toEqual([[bitmap]]);
+});
+
+test('releases a displayed bitmap without recycling it', async () => {
+  const { image, bitmap } = createFixture();
+  await image.getDisplaySource();
+
+  image.release();
+
+  expect(recycleBitmap).not.toHaveBeenCalled();
+  expect(bitmap.release).toHaveBeenCalledTimes(1);
 });
 
 test('rejects a read after release', async () => {

@@ -7,7 +7,7 @@ import { createScreenCapture } from '../createScreenCapture';
 import { MAX_QUEUED_SAMPLES } from '../DeviceCaptureSession';
 
 jest.mock('expo-image-manipulator', () => ({}));
-jest.mock('@/modules/bitmap-pixels', () => ({}));
+jest.mock('@/modules/bitmap-pixels', () => ({ bitmapPixelsModule: { recycleBitmap: jest.fn() } }));
 jest.mock('@/modules/screen-capture', () => ({
   screenCaptureModule: {
     addListener: jest.fn(),
