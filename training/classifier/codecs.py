@@ -49,7 +49,7 @@ def compress_webp(pixels: Pixels, quality: int) -> Pixels:
 def compress_h264(pixels: Pixels, quantiser: int) -> Pixels:
     """Round-trip one intra frame. Odd sides lose their last row or column."""
     height, width = (side // 2 * 2 for side in pixels.shape[:2])
-    encoder = cast(av.VideoCodecContext, av.CodecContext.create("libx264", "w"))
+    encoder = av.CodecContext.create("libx264", "w")
     encoder.width, encoder.height, encoder.pix_fmt = width, height, "yuv420p"
     encoder.options = {"qp": str(quantiser), "preset": "veryfast", "threads": "1"}
     frame = av.VideoFrame.from_ndarray(np.ascontiguousarray(pixels[:height, :width]), "rgb24")

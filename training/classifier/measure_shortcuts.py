@@ -15,12 +15,16 @@ from classifier.cache import Sample, SampleCache
 DRAW_COUNT = 30_000
 
 
-def measure_shortcut_auc(samples: list[Sample], weights: NDArray[np.float64] | None) -> float:
+def measure_shortcut_auc(
+    samples: list[Sample], weights: NDArray[np.float64] | None, size_step: int
+) -> float:
     """Cross-validate by source on a draw of `samples`; `weights` None draws uniformly."""
     indices = np.random.default_rng(0).choice(len(samples), DRAW_COUNT, p=weights)
     drawn = [samples[index] for index in indices]
     codecs = sorted({sample["codec"] for sample in drawn})
-    features = [[s["short_side"], s["quality"], codecs.index(s["codec"])] for s in drawn]
+    features = [
+        [s["short_side"] // size_step, s["quality"], codecs.index(s["codec"])] for s in drawn
+    ]
     is_ai = [sample["label"] == "ai" for sample in drawn]
     scores = cross_val_predict(
         HistGradientBoostingClassifier(max_depth=4, class_weight="balanced"),
@@ -37,10 +41,11 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
     samples = SampleCache(parser.parse_args().data_directory / "cache/train").samples
-    print(f"uniform sampling: {measure_shortcut_auc(samples, None):.3f}")
-    print(
-        f"balanced sampling: {measure_shortcut_auc(samples, compute_sample_weights(samples)):.3f}"
-    )
+    # The model never sees the exact size, on which generators' standard sizes stand out.
+    for name, weights in {"uniform": None, "balanced": compute_sample_weights(samples)}.items():
+        for size_step in (1, 100):
+            auc = measure_shortcut_auc(samples, weights, size_step)
+            print(f"{name} sampling, size in steps of {size_step} px: {auc:.3f}")
 
 
 if __name__ == "__main__":

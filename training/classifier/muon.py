@@ -28,10 +28,13 @@ def orthogonalise(matrix: Tensor) -> Tensor:
 
 
 class Muon:
-    """Orthogonalised Nesterov momentum with decoupled weight decay, for convolution kernels."""
+    """Orthogonalised Nesterov momentum with decoupled weight decay, for convolution kernels.
+
+    The velocities are in shared memory, so forked workers accumulate one momentum.
+    """
 
     def __init__(self, kernels: Iterable[Tensor], weight_decay: float) -> None:
-        self.velocities = [(kernel, torch.zeros_like(kernel)) for kernel in kernels]
+        self.velocities = [(kernel, torch.zeros_like(kernel).share_memory_()) for kernel in kernels]
         self.weight_decay = weight_decay
 
     @torch.no_grad()

@@ -15,6 +15,7 @@ import numpy as np
 import torch
 from torch import Tensor, multiprocessing
 from torch.nn.functional import binary_cross_entropy_with_logits
+from torch.optim import Adam
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn, update_bn
 
 from classifier.batches import BATCH_SIZE, generate_batches
@@ -24,7 +25,7 @@ from classifier.model import BRANCH_TYPES, Branch
 from classifier.muon import Muon
 from classifier.pretrained import load_pretrained
 
-WARMUP_STEP_COUNT = 60
+WARMUP_STEP_COUNT = 20
 CONSTANT_RATE_FRACTION = 0.3
 LABEL_SMOOTHING = 0.04
 WEIGHT_DECAY = 0.05
@@ -61,13 +62,25 @@ def compute_loss(outputs: tuple[Tensor, Tensor], labels: Tensor, auxiliary_weigh
     return loss.lerp(auxiliary_loss, auxiliary_weight)
 
 
-def run_worker(branch: Branch, branch_name: str, cache_directory: Path, schedule: Schedule) -> None:
-    torch.set_flush_denormal(True)
+def build_optimisers(branch: Branch, worker_count: int) -> tuple[Muon, Adam]:
+    """Return Muon for the pointwise kernels and Adam for the other trainable parameters."""
     parameters = [parameter for parameter in branch.parameters() if parameter.requires_grad]
     kernels = [parameter for parameter in parameters if parameter.shape[2:] == (1, 1)]
-    muon = Muon(kernels, WEIGHT_DECAY)
-    others = [p for p in parameters if p.shape[2:] != (1, 1)]
-    adam = torch.optim.Adam(others, betas=(0.9, 0.99), fused=True)
+    others = [parameter for parameter in parameters if parameter.shape[2:] != (1, 1)]
+    # Adam's state is per worker, and each worker takes one step in `worker_count`.
+    betas = (0.9**worker_count, 0.99)
+    return Muon(kernels, WEIGHT_DECAY), Adam(others, betas=betas, fused=True)
+
+
+def run_worker(
+    branch: Branch,
+    branch_name: str,
+    optimisers: tuple[Muon, Adam],
+    cache_directory: Path,
+    schedule: Schedule,
+) -> None:
+    torch.set_flush_denormal(True)
+    muon, adam = optimisers
     batches = generate_batches(SampleCache(cache_directory), branch_name, np.random.default_rng())
     losses = []
     for step_index, (inputs, labels) in enumerate(batches):
@@ -130,7 +143,8 @@ def main() -> None:
     branch = prepare_branch(arguments, cache_directory)
     file_name = f"{arguments.branch}.pt"
     schedule = Schedule(time.time(), arguments.minutes * 60, arguments.learning_rate)
-    worker_arguments = (branch, arguments.branch, cache_directory, schedule)
+    optimisers = build_optimisers(branch, arguments.worker_count)
+    worker_arguments = (branch, arguments.branch, optimisers, cache_directory, schedule)
     workers = [
         multiprocessing.get_context("fork").Process(target=run_worker, args=worker_arguments)
         for _ in range(arguments.worker_count)
@@ -140,7 +154,8 @@ def main() -> None:
 
     averaging_seconds = AVERAGING_DURATION_FRACTION * schedule.duration_seconds
     decay = float(np.exp(-AVERAGING_INTERVAL_SECONDS / averaging_seconds))
-    average = AveragedModel(branch, multi_avg_fn=get_ema_multi_avg_fn(decay), use_buffers=True)
+    update_average = get_ema_multi_avg_fn(decay)  # type: ignore[no-untyped-call]
+    average = AveragedModel(branch, multi_avg_fn=update_average, use_buffers=True)
     arguments.run_directory.mkdir(parents=True, exist_ok=True)
     partial_path = arguments.run_directory / f"{file_name}.partial"
     while any(worker.is_alive() for worker in workers):
