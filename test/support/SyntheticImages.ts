@@ -60,7 +60,7 @@ export class SyntheticImages {
     return this.wrapPixels(CONTENTS[content]);
   }
 
-  private wrapPixels(pixels: Pixels): ImageSource {
+  wrapPixels(pixels: Pixels): ImageSource {
     let isReleased = false;
     const readRegion: ImageSource['readRegion'] = async (region, outputSize) => {
       if (isReleased) throw new Error('the image was used after release');
