@@ -37,7 +37,9 @@ function FeedGroup({ phone }: { phone: Phone }): ReactElement {
         </FileButton>
         <button onClick={phone.postProtectedVideo}>Protected playback</button>
       </div>
-      {hasPostFailed && <p role="alert">This browser can’t show that file. Try another.</p>}
+      {hasPostFailed && (
+        <p role="alert">This browser can’t show that file. For video, use H.264 or WebM.</p>
+      )}
       <p>
         {isEyeActive ? 'Open a post, then tap the eye. ' : 'The floating eye is off. '}
         {!isEyeActive && <button onClick={phone.enableEye}>Turn the eye on</button>}

@@ -1,4 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
@@ -15,6 +16,17 @@ const FORMATS_TIMEOUT_MS = 900_000;
 const testWithCorpus = existsSync(CORPUS_DIRECTORY) ? test : test.skip;
 
 const { openHome } = setUpPreview();
+
+/** The corpus clips are MPEG-4 Part 2, which Chromium cannot play. Returns an H.264 copy's path. */
+function transcodeClip(name: string): string {
+  const inputPath = path.join(CORPUS_DIRECTORY, 'clips', name);
+  const outputPath = path.join(PROJECT_DIRECTORY, 'output', 'browser-tests', name);
+  // Frequent key frames keep the preview's seeks short.
+  const encoderOptions = ['-c:v', 'libx264', '-preset', 'ultrafast', '-crf', '12', '-g', '6'];
+  mkdirSync(path.dirname(outputPath), { recursive: true });
+  execFileSync('ffmpeg', ['-y', '-v', 'error', '-i', inputPath, ...encoderOptions, outputPath]);
+  return outputPath;
+}
 
 /** Resolves to the outcome on screen, in the terms of formats/expected.csv. */
 async function readOutcome(preview: PreviewPage): Promise<Record<string, string>> {
@@ -58,7 +70,7 @@ testWithCorpus(
     const preview = await openHome();
     await preview.pressPanelButton('Turn the eye on');
     await preview.phone.getByRole('radio', { name: /DEEP/ }).click();
-    await preview.postFile(path.join(CORPUS_DIRECTORY, 'clips', 'safl-celebdf-real-1.mp4'));
+    await preview.postFile(transcodeClip('safl-celebdf-real-1.mp4'));
     // The last count can show too briefly for polling, so the page records each one.
     const countTexts = await preview.phone.locator('body').evaluateHandle(() => {
       const texts: string[] = [];
