@@ -14,6 +14,10 @@ body > div[style*='safe-area-inset'] {
   flex: 1;
   flex-direction: column;
   overflow: hidden;
+
+  &[inert] {
+    visibility: hidden;
+  }
 }
 
 .system-layer {

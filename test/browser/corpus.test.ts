@@ -12,7 +12,7 @@ const CORPUS_DIRECTORY = path.resolve(
   PROJECT_DIRECTORY,
   process.env.CORPUS_DIRECTORY ?? '../shared/corpus',
 );
-const FORMATS_TIMEOUT_MS = 900_000;
+const CORPUS_TIMEOUT_MS = 900_000;
 const testWithCorpus = existsSync(CORPUS_DIRECTORY) ? test : test.skip;
 
 const { openHome } = setUpPreview();
@@ -61,7 +61,7 @@ testWithCorpus(
     expect(rows.length).toBeGreaterThan(0);
     expect(outcomes).toEqual(rows);
   },
-  FORMATS_TIMEOUT_MS,
+  CORPUS_TIMEOUT_MS,
 );
 
 testWithCorpus(
@@ -79,6 +79,7 @@ testWithCorpus(
     });
 
     await preview.startScreenScan();
+    await preview.resultPanel.waitFor({ timeout: CORPUS_TIMEOUT_MS });
     await preview.pressButton('See full result');
 
     expect(await preview.readVerdict()).toMatch(SCORED_VERDICT);
@@ -88,4 +89,5 @@ testWithCorpus(
     const videoScores = preview.getButton(/^(Heartbeat|Texture motion|Blinking), [01]\.\d\d$/);
     expect(await videoScores.count()).toBe(3);
   },
+  CORPUS_TIMEOUT_MS,
 );
