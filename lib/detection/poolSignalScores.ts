@@ -6,12 +6,9 @@ import {
   type SignalScore,
   type StillSignalKey,
 } from './signalScore';
+import { computeMean } from './statistics';
 
 export type CropLogits = Record<StillSignalKey, number>;
-
-function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 /**
  * Turns raw measurements into the nine calibrated scores. A still-image signal is averaged over

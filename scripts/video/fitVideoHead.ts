@@ -1,5 +1,5 @@
 import type { Label } from '@/lib/detection/evaluationReport';
-import { computeDotProduct } from '@/lib/detection/video/statistics';
+import { computeDotProduct } from '@/lib/detection/statistics';
 import {
   computeTermInput,
   scoreMeasurement,

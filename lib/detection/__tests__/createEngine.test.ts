@@ -19,7 +19,8 @@ const runtime = createNodeModelRuntime(1);
 const engine = createEngine(runtime);
 
 async function createFrame(sidePx: number, cropIndices = ALL_CROP_INDICES) {
-  const image = await sharpDecoder.decode(await createPhoto(sidePx));
+  const photo = await sharpDecoder.decode(await createPhoto());
+  const image = await photo.extractRegion(getBounds(photo), { width: sidePx, height: sidePx });
   return { image, region: getBounds(image), cropIndices };
 }
 

@@ -1,4 +1,5 @@
 import type { LumaPlane } from '../region/lumaPlane';
+import { computeMean } from '../statistics';
 
 export interface SpectralPeak {
   /** In cycles per sample. */
@@ -6,10 +7,6 @@ export interface SpectralPeak {
   amplitude: number;
   /** The median amplitude of the searched band, which is the noise floor. */
   medianAmplitude: number;
-}
-
-export function getMean(values: Float32Array): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /**
@@ -56,7 +53,7 @@ export function findSpectralPeak(
   minFrequency: number,
   maxFrequency: number,
 ): SpectralPeak {
-  const mean = getMean(profile);
+  const mean = computeMean(profile);
   const samples = profile.map((value) => value - mean);
   const frequencyStep = 0.5 / samples.length;
   const amplitudes: number[] = [];

@@ -2,8 +2,9 @@
 // photo, so a borderline case needs the periodic trace that interpolation leaves.
 import { getShortSide, type ImageSource, type Point, type Rectangle } from '../image';
 import { readLuma, type LumaPlane } from '../region/lumaPlane';
+import { computeMean } from '../statistics';
 import { centreWindow } from './detailPoints';
-import { computeDifferenceProfile, findSpectralPeak, getMean } from './periodicity';
+import { computeDifferenceProfile, findSpectralPeak } from './periodicity';
 
 export const MIN_SHORT_SIDE_PX = 256;
 
@@ -62,7 +63,7 @@ async function hasLowResolutionTrace(
   );
   const sourceShortSide = frequency * getShortSide(region);
   return (
-    amplitude > MIN_TRACE_MODULATION_DEPTH * getMean(profile) &&
+    amplitude > MIN_TRACE_MODULATION_DEPTH * computeMean(profile) &&
     sourceShortSide > MIN_TRACED_SHORT_SIDE_PX &&
     sourceShortSide < MIN_SHORT_SIDE_PX - SOURCE_SIZE_ERROR_PX
   );

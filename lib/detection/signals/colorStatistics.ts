@@ -9,7 +9,7 @@ import {
   mergeOppositeSigns,
   normalizeHistogram,
   RESIDUAL_QUANTIZATION,
-} from './statistics';
+} from './histograms';
 
 const { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT } = RESIDUAL_QUANTIZATION;
 const TONE_THRESHOLDS = [3, 12, 32, 64, 112, 160, 200, 232, 246, 253];

@@ -3,7 +3,7 @@
  * allows; a generated image carries its decoder's 8 px grid and detail that fits no JPEG history.
  */
 import type { CropPlanes, Plane } from './cropPlanes';
-import { createLevelTable, normalizeHistogram } from './statistics';
+import { createLevelTable, normalizeHistogram } from './histograms';
 
 const BLOCK_SIDE = 8;
 const BLOCK_AREA = BLOCK_SIDE * BLOCK_SIDE;

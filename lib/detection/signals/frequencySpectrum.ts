@@ -5,6 +5,7 @@
 import FFT from 'fft.js';
 
 import { TILE_SIDE } from '../cropViews';
+import { computeMean } from '../statistics';
 import type { CropPlanes } from './cropPlanes';
 
 const RING_EDGES_CYCLES = [2.5, 4.5, 7.5, 11.5, 15.5, 19.5, 23.5, 27.5, 31.5, 38];
@@ -116,7 +117,7 @@ class PatchSpectrum {
     const levels = Array.from(sums, (sum, bin) =>
       Math.log(0.01 + sum / binSizes[bin] / side / side),
     ).filter((_, bin) => binSizes[bin] > 0);
-    const meanLevel = levels.reduce((sum, level) => sum + level) / levels.length;
+    const meanLevel = computeMean(levels);
     return [meanLevel, ...levels.map((level) => level - meanLevel)];
   }
 }

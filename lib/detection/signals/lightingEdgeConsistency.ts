@@ -8,7 +8,7 @@ import {
   createResidualTable,
   normalizeHistogram,
   RESIDUAL_QUANTIZATION,
-} from './statistics';
+} from './histograms';
 
 const { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT } = RESIDUAL_QUANTIZATION;
 const GRADIENT_THRESHOLDS = [2, 5, 12, 30, 75];

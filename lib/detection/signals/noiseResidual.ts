@@ -10,7 +10,7 @@ import {
   mergeOppositeSigns,
   normalizeHistogram,
   RESIDUAL_QUANTIZATION,
-} from './statistics';
+} from './histograms';
 
 const { MAX_RESIDUAL, RESIDUAL_LEVEL_COUNT } = RESIDUAL_QUANTIZATION;
 const TILE_LEVELS = createResidualTable(2, 7);

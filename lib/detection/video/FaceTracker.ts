@@ -3,7 +3,7 @@ import { getCentre, type Face } from '../face/faceGeometry';
 import type { FaceModels } from '../face/faceModels';
 import { findFace, locateFace } from '../face/findFace';
 import type { Rectangle } from '../image';
-import { clamp } from './statistics';
+import { clamp } from '../statistics';
 
 const SAMPLE_LONG_SIDE_PX = 256;
 const DETECTION_INTERVAL_MS = 400;

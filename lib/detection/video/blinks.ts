@@ -3,7 +3,7 @@
  * one animated from a photo may never blink, and the eyes of an unstable swap flutter.
  */
 import type { FaceObservation } from './faceObservation';
-import { computeMedian } from './statistics';
+import { computeMedian } from '../statistics';
 
 /** The open-eye baseline is local, because gaze, pose and smiles change it within seconds. */
 const BASELINE_RADIUS_MS = 1000;

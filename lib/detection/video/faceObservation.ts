@@ -1,7 +1,7 @@
 import type { VideoSample } from '../Engine';
 import { EYE_CONTOURS, getDistance, getEyeSpan } from '../face/faceGeometry';
 import type { Pixels, Point } from '../image';
-import { computeMean } from './statistics';
+import { computeMean } from '../statistics';
 
 export type Rgb = [red: number, green: number, blue: number];
 

@@ -11,7 +11,7 @@ import {
   computeMedian,
   computeSum,
   subtractMean,
-} from './statistics';
+} from '../statistics';
 
 const GRID_RATE_HZ = 20;
 /** 1.6 s, which holds one cardiac cycle at the lowest rate. */

@@ -3,7 +3,7 @@
  * noise and shake. Generated texture creeps steadily in one direction and changes as it goes.
  */
 import type { Point } from '../image';
-import { clamp, computeMedian, computeSum } from './statistics';
+import { clamp, computeMedian, computeSum } from '../statistics';
 import type { TextureTrack } from './textureTracks';
 import type { Measurement } from './videoHead';
 

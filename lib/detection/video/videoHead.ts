@@ -1,5 +1,5 @@
 import { calibrateLogit } from '../calibration';
-import { clamp, computeSum } from './statistics';
+import { clamp, computeSum } from '../statistics';
 
 /** A feature further from the training mean than this many deviations adds no more evidence. */
 const MAX_STANDARD_SCORE = 2;

@@ -2,13 +2,13 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
-export function computeSum(values: readonly number[]): number {
+export function computeSum(values: ArrayLike<number>): number {
   let sum = 0;
   for (let index = 0; index < values.length; index++) sum += values[index];
   return sum;
 }
 
-export function computeMean(values: readonly number[]): number {
+export function computeMean(values: ArrayLike<number>): number {
   return computeSum(values) / values.length;
 }
 
