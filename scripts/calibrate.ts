@@ -25,6 +25,12 @@ const STILL_PRIOR_STRENGTH = 0.003;
 /** There are far fewer clips than images, so DEEP stays close to the still-image calibration. */
 const DEEP_PRIOR_STRENGTH = 0.03;
 
+interface Options {
+  imagesPerSource: number;
+  clipsPerSource: number;
+  jobs?: number;
+}
+
 function createIdentityScales<Key extends SignalKey>(
   keys: readonly Key[],
 ): Record<Key, LogitScale> {
@@ -49,12 +55,13 @@ const UNCALIBRATED: Calibration = {
 async function calibrateSignals(
   imageCsvPath: string,
   clipCsvPath: string,
-  { perSource, jobs }: { perSource?: number; jobs?: number },
+  { imagesPerSource, clipsPerSource, jobs }: Options,
 ): Promise<void> {
   async function collectSamples(
     csvPath: string,
     condition: ScanCondition,
   ): Promise<CalibrationSample[]> {
+    const perSource = condition === 'clips' ? clipsPerSource : imagesPerSource;
     const files = limitPerSource(readLabels(resolveArgumentPath(csvPath)), perSource);
     return createSamples(
       await scanLabelledFiles(files, condition, { jobs, calibration: UNCALIBRATED }),
@@ -89,11 +96,8 @@ program
   .description("Fits the signals' slopes and offsets jointly. Never pass files that you report on.")
   .argument('<images.csv>', 'labels of the tuning images')
   .argument('<clips.csv>', 'labels of the tuning clips')
-  .option(
-    '--per-source <count>',
-    'scan at most this many files of each source',
-    parsePositiveInteger,
-  )
+  .option('--images-per-source <count>', 'image limit', parsePositiveInteger, 50)
+  .option('--clips-per-source <count>', 'clip limit', parsePositiveInteger, 8)
   .option('--jobs <count>', 'number of processes (default: one per core)', parsePositiveInteger)
   .showHelpAfterError()
   .action(calibrateSignals)

@@ -12,8 +12,9 @@ import {
   runScreenScan,
 } from '@/scripts/node/runScan';
 import { openPixels } from '@/scripts/node/sharpImage';
-import { createStaticScreenCapture } from '@/scripts/screen/fileScreenCapture';
 import { renderFeedScreen } from '@/scripts/screen/renderFeedScreen';
+
+import { createMemoizedScreenCapture } from './createMemoizedScreenCapture';
 
 const SOCIAL_MAX_SHORT_SIDE_PX = 512;
 const SOCIAL_MAX_SCALE = 0.9;
@@ -53,7 +54,7 @@ export const CONDITION_SCANS: Record<
     runImageScan(engine, { kind: 'file', bytes: await createSocialCopy(filePath) }),
   screen: async (engine, filePath) => {
     const { pixels } = await renderFeedScreen(await readFile(filePath));
-    return runScreenScan(engine, createStaticScreenCapture(pixels), 'QUICK');
+    return runScreenScan(engine, createMemoizedScreenCapture(pixels), 'QUICK');
   },
   displayed: async (engine, filePath) =>
     runImageScan(engine, { kind: 'file', bytes: await createDisplayedCopy(filePath) }),

@@ -26,17 +26,19 @@ export async function renderPixels(pipeline: Sharp): Promise<Pixels> {
   };
 }
 
-/** sharp's `resize` antialiases a reduction and the phone does not, so reductions use `affine`. */
-function resizeBilinear(pixels: Pixels, { width, height }: Size): Promise<Pixels> {
-  const pipeline = openPixels(pixels).removeAlpha();
-  return renderPixels(
-    width <= pixels.width && height <= pixels.height
-      ? pipeline.affine([width / pixels.width, 0, 0, height / pixels.height], {
-          interpolator: 'bilinear',
-          ...PIXEL_CENTRE_OFFSETS,
-        })
-      : pipeline.resize(width, height, { kernel: 'linear', fit: 'fill' }),
-  );
+/**
+ * sharp's `resize` antialiases a reduction and the phone does not, so reductions use `affine`.
+ * The input is rendered without alpha first, which halves the cost of the transform.
+ */
+async function resizeBilinear(input: Sharp, { width, height }: Size): Promise<Sharp> {
+  const { data, info } = await input.removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const pipeline = sharp(data, { raw: { width: info.width, height: info.height, channels: 3 } });
+  return width <= info.width && height <= info.height
+    ? pipeline.affine([width / info.width, 0, 0, height / info.height], {
+        interpolator: 'bilinear',
+        ...PIXEL_CENTRE_OFFSETS,
+      })
+    : pipeline.resize(width, height, { kernel: 'linear', fit: 'fill' });
 }
 
 export class SharpImage implements ImageSource {
@@ -56,11 +58,11 @@ export class SharpImage implements ImageSource {
 
   async readRegion(region: Rectangle, outputSize: Size): Promise<Pixels> {
     const { x: left, y: top, width, height } = region;
-    let pixels = await renderPixels(this.open().extract({ left, top, width, height }));
+    let pipeline = this.open().extract({ left, top, width, height });
     for (const size of planResizeSteps(region, outputSize)) {
-      pixels = await resizeBilinear(pixels, size);
+      pipeline = await resizeBilinear(pipeline, size);
     }
-    return pixels;
+    return renderPixels(pipeline);
   }
 
   async getDisplaySource(): Promise<DisplaySource> {
