@@ -7,7 +7,7 @@ import { PreviewPage } from './support/PreviewPage';
 import { servePreview } from './support/servePreview';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'docs', 'screenshots');
-const VIEWPORT = { width: 1120, height: 968 };
+const VIEWPORT = { width: 1120, height: 967 };
 const ACTION_TIMEOUT_MS = 120_000;
 const ANIMATION_DURATION_MS = 2000;
 
