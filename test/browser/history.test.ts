@@ -46,6 +46,9 @@ test('the device credential opens the history after a new fingerprint', async ()
   await preview.openTab('History');
   await preview.getText(/^Enter your PIN\.$/).waitFor();
   await preview.pressButton('Authenticate');
+  // A second prompt binds the key to the new fingerprint.
+  await preview.getText('Touch the fingerprint sensor.').waitFor();
+  await preview.pressButton('Authenticate');
 
   await preview.historyRows.waitFor();
 });
