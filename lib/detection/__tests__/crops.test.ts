@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCrops } from '../crops';
 import { getAnalysisSize, getTileOffsets, TILE_SIDE } from '../cropViews';
