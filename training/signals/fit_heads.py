@@ -54,7 +54,7 @@ def fit_head(features: Tensor, labels: Tensor, weights: Tensor) -> tuple[nn.Line
     optimizer = torch.optim.AdamW(network.parameters(), weight_decay=WEIGHT_DECAY)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, LEARNING_RATE, STEP_COUNT)
     draws = torch.multinomial(weights, STEP_COUNT * BATCH_SIZE, replacement=True)
-    for indices in draws.split(BATCH_SIZE):
+    for indices in draws.reshape(STEP_COUNT, BATCH_SIZE):
         logits = network(standardised[indices])[:, 0]
         loss = nn.functional.binary_cross_entropy_with_logits(logits, labels[indices])
         optimizer.zero_grad()
@@ -62,8 +62,8 @@ def fit_head(features: Tensor, labels: Tensor, weights: Tensor) -> tuple[nn.Line
         optimizer.step()
         schedule.step()
     network.requires_grad_(False)
-    hidden.weight /= deviation
-    hidden.bias -= hidden.weight @ mean
+    hidden.weight.div_(deviation)
+    hidden.bias.sub_(hidden.weight @ mean)
     return hidden, output
 
 
