@@ -34,7 +34,9 @@ class Muon:
     """
 
     def __init__(self, kernels: Iterable[Tensor], weight_decay: float) -> None:
-        self.velocities = [(kernel, torch.zeros_like(kernel).share_memory_()) for kernel in kernels]
+        self.velocities = [(kernel, torch.zeros_like(kernel)) for kernel in kernels]
+        for _, velocity in self.velocities:
+            velocity.share_memory_()  # type: ignore[no-untyped-call]
         self.weight_decay = weight_decay
 
     @torch.no_grad()
