@@ -1,6 +1,8 @@
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/output/', '<rootDir>/dev/dist/'],
+  // Jest's sandbox makes each global lookup slow, and the pixel loops call Math per pixel.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 module.exports = {
