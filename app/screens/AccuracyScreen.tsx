@@ -18,7 +18,7 @@ export function AccuracyScreen({ navigation }: RouteProps<'Accuracy'>): ReactEle
       <Banner
         icon="information-circle"
         color={colors.accent}
-        text="A verdict is evidence, not proof. New generators and small AI edits can be missed, and retouched photos can look like AI."
+        text="A verdict is evidence, not proof. New generators, face swaps and small AI edits can be missed, and retouched photos can look like AI."
       />
       {conditions.map(([condition, report]) => (
         <ConditionCard key={condition} condition={condition} report={report} />
