@@ -32,6 +32,10 @@ export function setUpPreview(): PreviewFixture {
     context = await browser.newContext({ viewport: VIEWPORT });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     context.on('weberror', (error) => problems.push(`uncaught error: ${error.error().stack}`));
+    // The app reports storage and engine failures as warnings, which explain a later timeout.
+    context.on('console', (message) => {
+      if (message.type() === 'warning') console.warn(message.text());
+    });
     await context.route(
       (url) => url.origin !== server.url,
       (route) => {
