@@ -26,7 +26,7 @@ export function CertaintySheet({ route }: RouteProps<'CertaintySheet'>): ReactEl
         icon="alert-circle"
         color={colors.warning}
         title="“Not AI” does not mean “true”"
-        text="A real photo can be old, staged or wrongly captioned. A small AI edit can also be missed, and a face swap usually is."
+        text="A real photo can be old, staged or wrongly captioned. A face swap or a small AI edit can also be missed."
       />
       <Explanation
         icon="compass"
