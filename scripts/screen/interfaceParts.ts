@@ -75,7 +75,7 @@ export function drawBars(canvas: ScreenCanvas, theme: Theme): void {
 
 export function drawPostHeader(canvas: ScreenCanvas, { x, y }: Point, theme: Theme): void {
   canvas.drawControl({ x: x + 32, y: y + 22, width: 96, height: 96 }, '#C2703D', 48);
-  canvas.drawText('Maya Lindqvist', { x: x + 152, y: y + 64 }, 40, theme.text);
+  canvas.drawText('Travel journal', { x: x + 152, y: y + 64 }, 40, theme.text);
   canvas.drawText('2 hours ago', { x: x + 152, y: y + 110 }, 32, '#8B8F94');
 }
 

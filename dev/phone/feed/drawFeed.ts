@@ -66,7 +66,7 @@ export function drawFeed(mediaSize: Size, caption: string): CanvasContext {
   context.fillRect(media.x, media.y, media.width, media.height);
 
   drawText(context, 'Feed', { x: MARGIN_PX, y: 216, font: 'bold 60px' });
-  drawAuthor(context, 284, 'Robin Alvarez', '2 hours ago');
+  drawAuthor(context, 284, 'Nature photos', '2 hours ago');
   drawText(context, caption, { x: MARGIN_PX, y: mediaBottom + 76, font: '40px' });
   drawText(context, '1,204 likes · 87 comments', {
     x: MARGIN_PX,
@@ -74,7 +74,7 @@ export function drawFeed(mediaSize: Size, caption: string): CanvasContext {
     font: '34px',
     color: SECONDARY_INK,
   });
-  drawAuthor(context, mediaBottom + 230, 'Sam Okafor', '5 hours ago');
+  drawAuthor(context, mediaBottom + 230, 'City walks', '5 hours ago');
   [960, 880, 560].forEach((width, index) => {
     const y = mediaBottom + 380 + index * 62;
     fillPill(context, PLACEHOLDER, { x: MARGIN_PX, y, width, height: 32 });
