@@ -8,10 +8,8 @@ import type {
   Rectangle,
   Size,
 } from '@/lib/detection/image';
-import { planResizeSteps } from '@/lib/detection/resizePlan';
 
-/** Maps pixel centres onto each other, as Android and canvas do. */
-const PIXEL_CENTRE_OFFSETS = { idx: 0.5, idy: 0.5, odx: -0.5, ody: -0.5 };
+import { resizeRegion } from './resizeRegion';
 
 export function openPixels({ data, width, height }: Pixels): Sharp {
   return sharp(data, { raw: { width, height, channels: 4 } });
@@ -24,21 +22,6 @@ export async function renderPixels(pipeline: Sharp): Promise<Pixels> {
     width: info.width,
     height: info.height,
   };
-}
-
-/**
- * sharp's `resize` antialiases a reduction and the phone does not, so reductions use `affine`.
- * The input is rendered without alpha first, which halves the cost of the transform.
- */
-async function resizeBilinear(input: Sharp, { width, height }: Size): Promise<Sharp> {
-  const { data, info } = await input.removeAlpha().raw().toBuffer({ resolveWithObject: true });
-  const pipeline = sharp(data, { raw: { width: info.width, height: info.height, channels: 3 } });
-  return width <= info.width && height <= info.height
-    ? pipeline.affine([width / info.width, 0, 0, height / info.height], {
-        interpolator: 'bilinear',
-        ...PIXEL_CENTRE_OFFSETS,
-      })
-    : pipeline.resize(width, height, { kernel: 'linear', fit: 'fill' });
 }
 
 export class SharpImage implements ImageSource {
@@ -57,16 +40,11 @@ export class SharpImage implements ImageSource {
   }
 
   async readRegion(region: Rectangle, outputSize: Size): Promise<Pixels> {
-    const { x: left, y: top, width, height } = region;
-    let pipeline = this.open().extract({ left, top, width, height });
-    for (const size of planResizeSteps(region, outputSize)) {
-      pipeline = await resizeBilinear(pipeline, size);
-    }
-    return renderPixels(pipeline);
+    return resizeRegion(this.getPixels(), region, outputSize);
   }
 
   async getDisplaySource(): Promise<DisplaySource> {
-    const jpeg = await this.open().jpeg({ optimiseCoding: false }).toBuffer();
+    const jpeg = await openPixels(this.getPixels()).jpeg({ optimiseCoding: false }).toBuffer();
     return { uri: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
   }
 
@@ -74,9 +52,9 @@ export class SharpImage implements ImageSource {
     this.pixels = null;
   }
 
-  private open(): Sharp {
+  private getPixels(): Pixels {
     if (!this.pixels) throw new Error(`${this.width}x${this.height} image was used after release`);
-    return openPixels(this.pixels);
+    return this.pixels;
   }
 }
 

@@ -16,7 +16,12 @@ function createSvg({ width, height }: Size, elements: string[]): Buffer {
   return Buffer.from(`<svg ${attributes}>${elements.join('')}</svg>`);
 }
 
-async function renderPicture({ bytes, rectangle, cornerRadius }: PictureLayer): Promise<Pixels> {
+/** Scales and crops an encoded image to cover `rectangle`. */
+export async function renderPicture({
+  bytes,
+  rectangle,
+  cornerRadius,
+}: PictureLayer): Promise<Pixels> {
   const { width, height } = rectangle;
   const picture = sharp(bytes, { autoOrient: true })
     .flatten({ background: '#FFFFFF' })

@@ -6,7 +6,8 @@ import { promisify } from 'node:util';
 import type { Pixels, Size } from '@/lib/detection/image';
 import { ScanError } from '@/lib/scan/ScanError';
 
-const MAX_FRAME_RATE_HZ = 60;
+/** A scan reads the screen only at multiples of 50 ms, so no frame in between is converted. */
+const MAX_FRAME_RATE_HZ = 20;
 
 export interface VideoFile extends Size {
   path: string;
@@ -40,19 +41,19 @@ export async function probeVideo(filePath: string): Promise<VideoFile> {
   };
 }
 
-async function* splitFrames(stream: Readable, { width, height }: Size): AsyncGenerator<Pixels> {
-  let data = new Uint8Array(width * height * 4);
-  let filledLength = 0;
+/** Yields each frame as the chunks that hold it, so that a frame that is skipped is never copied. */
+async function* splitFrames(stream: Readable, frameByteLength: number): AsyncGenerator<Buffer[]> {
+  let chunks: Buffer[] = [];
+  let missingLength = frameByteLength;
   for await (let chunk of stream as AsyncIterable<Buffer>) {
-    while (chunk.length > 0) {
-      const copiedLength = chunk.copy(data, filledLength);
-      chunk = chunk.subarray(copiedLength);
-      filledLength += copiedLength;
-      if (filledLength < data.length) continue;
-      yield { data, width, height };
-      data = new Uint8Array(data.length);
-      filledLength = 0;
+    while (chunk.length >= missingLength) {
+      yield [...chunks, chunk.subarray(0, missingLength)];
+      chunk = chunk.subarray(missingLength);
+      chunks = [];
+      missingLength = frameByteLength;
     }
+    chunks.push(chunk);
+    missingLength -= chunk.length;
   }
 }
 
@@ -62,15 +63,27 @@ export class VideoDecoder {
   frameIndex = -1;
 
   private readonly ffmpeg: ChildProcessByStdio<null, Readable, null>;
-  private readonly frames: AsyncGenerator<Pixels>;
-  private currentFrame: Promise<Pixels | null> = Promise.resolve(null);
+  private readonly frames: AsyncGenerator<Buffer[]>;
+  private currentFrame: Promise<Buffer[] | null> = Promise.resolve(null);
 
   constructor(private readonly video: VideoFile) {
-    const input = ['-v', 'quiet', '-threads', '1', '-i', video.path, '-map', '0:v:0'];
-    const filters = `fps=${video.frameRateHz},scale=${video.width}:${video.height}`;
-    const output = ['-vf', filters, '-pix_fmt', 'rgba', '-f', 'rawvideo', '-'];
+    const input = [
+      '-v',
+      'quiet',
+      '-threads',
+      '1',
+      '-filter_threads',
+      '1',
+      '-i',
+      video.path,
+      '-map',
+      '0:v:0',
+    ];
+    // Rounding up selects the frame that a player shows at each timestamp, not the nearest one.
+    const filters = `fps=${video.frameRateHz}:round=up,scale=${video.width}:${video.height}`;
+    const output = ['-vf', filters, '-pix_fmt', 'rgba', '-threads', '1', '-f', 'rawvideo', '-'];
     this.ffmpeg = spawn('ffmpeg', [...input, ...output], { stdio: ['ignore', 'pipe', 'ignore'] });
-    this.frames = splitFrames(this.ffmpeg.stdout, video);
+    this.frames = splitFrames(this.ffmpeg.stdout, 4 * video.width * video.height);
   }
 
   /** `frameIndex` must not decrease. Past the end of the video, resolves to its last frame. */
@@ -80,9 +93,12 @@ export class VideoDecoder {
         async (previousFrame) => (await this.frames.next()).value ?? previousFrame,
       );
     }
-    const frame = await this.currentFrame;
-    if (!frame) throw new ScanError('unreadable', `${this.video.path} has no decodable frame`);
-    return frame;
+    const chunks = await this.currentFrame;
+    if (!chunks) throw new ScanError('unreadable', `${this.video.path} has no decodable frame`);
+    const { width, height } = this.video;
+    const data = new Uint8Array(4 * width * height);
+    chunks.reduce((offset, chunk) => offset + chunk.copy(data, offset), 0);
+    return { data, width, height };
   }
 
   close(): void {
