@@ -42,7 +42,8 @@ export function getTileOffsets(cropOrigin: number, cropSide: number): number[] {
   });
 }
 
-function cutTiles(crop: Pixels, columnOffsets: number[], rowOffsets: number[]): Uint8Array {
+/** Copies the tiles at every pair of offsets, row by row, into one buffer. */
+export function cutTiles(crop: Pixels, columnOffsets: number[], rowOffsets: number[]): Uint8Array {
   const rowByteLength = TILE_SIDE * 4;
   const tiles = new Uint8Array(columnOffsets.length * rowOffsets.length * TILE_BYTE_LENGTH);
   let writeIndex = 0;

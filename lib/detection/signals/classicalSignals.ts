@@ -1,10 +1,10 @@
 import type { ClassicalSignalKey } from '../signalScore';
-import { measureColorStatistics } from './colorStatistics';
-import { measureCompressionConsistency } from './compressionConsistency';
-import type { CropPlanes } from './cropPlanes';
-import { measureFrequencySpectrum } from './frequencySpectrum';
-import { measureLightingEdgeConsistency } from './lightingEdgeConsistency';
-import { measureNoiseResidual } from './noiseResidual';
+import { measureColorStatistics, measureTileColors } from './colorStatistics';
+import { measureCompressionConsistency, measureTileCompression } from './compressionConsistency';
+import type { CropPlanes, Plane } from './cropPlanes';
+import { measureFrequencySpectrum, measureTileSpectrum } from './frequencySpectrum';
+import { measureLightingEdgeConsistency, measureTileEdges } from './lightingEdgeConsistency';
+import { measureNoiseResidual, measureTileNoise } from './noiseResidual';
 
 /** Each function returns the feature vector that its signal's fitted head scores. */
 export const FEATURE_EXTRACTORS: Record<ClassicalSignalKey, (planes: CropPlanes) => number[]> = {
@@ -13,4 +13,13 @@ export const FEATURE_EXTRACTORS: Record<ClassicalSignalKey, (planes: CropPlanes)
   compressionConsistency: measureCompressionConsistency,
   colorStatistics: measureColorStatistics,
   lightingEdgeConsistency: measureLightingEdgeConsistency,
+};
+
+/** The features that need no content view, for an even number of unscaled tiles. */
+export const TILE_FEATURE_EXTRACTORS: Record<ClassicalSignalKey, (tiles: Plane[]) => number[]> = {
+  frequencySpectrum: measureTileSpectrum,
+  noiseResidual: measureTileNoise,
+  compressionConsistency: measureTileCompression,
+  colorStatistics: measureTileColors,
+  lightingEdgeConsistency: measureTileEdges,
 };

@@ -69,11 +69,14 @@ function describeChromaDetail(planes: Plane[], distancePx: number, pixelStep: nu
   return normalizeHistogram(mergeOppositeSigns(counts));
 }
 
+export function measureTileColors(tiles: Plane[]): number[] {
+  return [...describeChromaDetail(tiles, 1, 3), ...describeChromaDetail(tiles, 3, 5)];
+}
+
 export function measureColorStatistics({ tiles, content }: CropPlanes): number[] {
   return [
     ...describePalette(content),
-    ...describeChromaDetail(tiles, 1, 3),
-    ...describeChromaDetail(tiles, 3, 5),
+    ...measureTileColors(tiles),
     ...describeChromaDetail([content], 1, 7),
   ];
 }

@@ -91,10 +91,17 @@ function describeGridContrast(tiles: Plane[]): number[] {
   return normalizeHistogram(sums);
 }
 
+function describeTileBlocks(tiles: Plane[]): number[] {
+  return [...describeBlocks(tiles, 0, 16), ...describeBlocks(tiles, 4, 16)];
+}
+
+export function measureTileCompression(tiles: Plane[]): number[] {
+  return [...describeTileBlocks(tiles), ...describeGridContrast(tiles)];
+}
+
 export function measureCompressionConsistency({ tiles, content }: CropPlanes): number[] {
   return [
-    ...describeBlocks(tiles, 0, 16),
-    ...describeBlocks(tiles, 4, 16),
+    ...describeTileBlocks(tiles),
     ...describeBlocks([content], 0, 24),
     ...describeGridContrast(tiles),
   ];

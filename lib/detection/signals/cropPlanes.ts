@@ -15,7 +15,7 @@ export interface CropPlanes {
   tiles: Plane[];
 }
 
-function createPlane(rgba: Uint8Array, side: number): Plane {
+export function createPlane(rgba: Uint8Array, side: number): Plane {
   const luma = new Uint8Array(side * side);
   for (let index = 0, offset = 0; index < luma.length; index++, offset += 4) {
     // Rec. 601 weights, as JPEG uses, in 8-bit fixed point.

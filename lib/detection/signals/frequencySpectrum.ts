@@ -6,7 +6,7 @@ import FFT from 'fft.js';
 
 import { TILE_SIDE } from '../cropViews';
 import { computeMean } from '../statistics';
-import type { CropPlanes } from './cropPlanes';
+import type { CropPlanes, Plane } from './cropPlanes';
 
 const RING_EDGES_CYCLES = [2.5, 4.5, 7.5, 11.5, 15.5, 19.5, 23.5, 27.5, 31.5, 38];
 /** Near an axis, between, and near a diagonal. */
@@ -146,15 +146,19 @@ function describePeaks(power: Float32Array): number[] {
 const tileSpectrum = new PatchSpectrum(TILE_SIDE);
 const contentSpectrum = new PatchSpectrum(CONTENT_PATCH_SIDE);
 
-export function measureFrequencySpectrum({ tiles, content }: CropPlanes): number[] {
+/** `tiles` must have an even length. */
+export function measureTileSpectrum(tiles: Plane[]): number[] {
   const tilePatches = tiles.map((tile) => tile.luma);
   const tilePower = tileSpectrum.computePower(tilePatches, TILE_SIDE);
+  return [...tileSpectrum.describeShape(tilePower), ...describePeaks(tilePower)];
+}
+
+export function measureFrequencySpectrum({ tiles, content }: CropPlanes): number[] {
   const contentPatches = CONTENT_PATCH_CELLS.map(([column, row]) =>
     content.luma.subarray((row * content.side + column) * CONTENT_PATCH_SIDE),
   );
   return [
-    ...tileSpectrum.describeShape(tilePower),
-    ...describePeaks(tilePower),
+    ...measureTileSpectrum(tiles),
     ...contentSpectrum.describeShape(contentSpectrum.computePower(contentPatches, content.side)),
   ];
 }

@@ -79,6 +79,10 @@ function describeEdges(planes: Plane[], cellStep: number): number[] {
   );
 }
 
+export function measureTileEdges(tiles: Plane[]): number[] {
+  return describeEdges(tiles, 8);
+}
+
 export function measureLightingEdgeConsistency({ tiles, content }: CropPlanes): number[] {
-  return [...describeEdges([content], 9), ...describeEdges(tiles, 8)];
+  return [...describeEdges([content], 9), ...measureTileEdges(tiles)];
 }

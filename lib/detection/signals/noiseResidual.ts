@@ -63,9 +63,10 @@ function describeResiduals(planes: Plane[], levels: Uint8Array, lineStep: number
   ];
 }
 
+export function measureTileNoise(tiles: Plane[]): number[] {
+  return describeResiduals(tiles, TILE_LEVELS, 1);
+}
+
 export function measureNoiseResidual({ tiles, content }: CropPlanes): number[] {
-  return [
-    ...describeResiduals(tiles, TILE_LEVELS, 1),
-    ...describeResiduals([content], CONTENT_LEVELS, 3),
-  ];
+  return [...measureTileNoise(tiles), ...describeResiduals([content], CONTENT_LEVELS, 3)];
 }
