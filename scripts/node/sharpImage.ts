@@ -29,7 +29,10 @@ export class SharpImage implements ImageSource {
   readonly height: number;
   private pixels: Pixels | null;
 
-  constructor(pixels: Pixels) {
+  constructor(
+    pixels: Pixels,
+    private readonly onRelease?: () => void,
+  ) {
     this.width = pixels.width;
     this.height = pixels.height;
     this.pixels = pixels;
@@ -49,6 +52,7 @@ export class SharpImage implements ImageSource {
   }
 
   release(): void {
+    if (this.pixels) this.onRelease?.();
     this.pixels = null;
   }
 

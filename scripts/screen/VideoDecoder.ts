@@ -3,7 +3,8 @@ import { resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
-import type { Pixels, Size } from '@/lib/detection/image';
+import { createTaskQueue } from '@/lib/createTaskQueue';
+import type { Size } from '@/lib/detection/image';
 import { ScanError } from '@/lib/scan/ScanError';
 
 /** A scan reads the screen only at multiples of 50 ms, so no frame in between is converted. */
@@ -41,19 +42,16 @@ export async function probeVideo(filePath: string): Promise<VideoFile> {
   };
 }
 
-/** Yields each frame as the chunks that hold it, so that a frame that is skipped is never copied. */
-async function* splitFrames(stream: Readable, frameByteLength: number): AsyncGenerator<Buffer[]> {
-  let chunks: Buffer[] = [];
-  let missingLength = frameByteLength;
+/** Fills `frame` with each frame of `stream` in turn. */
+async function* splitFrames(stream: Readable, frame: Uint8Array): AsyncGenerator<void> {
+  let filledLength = 0;
   for await (let chunk of stream as AsyncIterable<Buffer>) {
-    while (chunk.length >= missingLength) {
-      yield [...chunks, chunk.subarray(0, missingLength)];
-      chunk = chunk.subarray(missingLength);
-      chunks = [];
-      missingLength = frameByteLength;
+    while (chunk.length > 0) {
+      const copiedLength = chunk.copy(frame, filledLength);
+      chunk = chunk.subarray(copiedLength);
+      filledLength = (filledLength + copiedLength) % frame.length;
+      if (filledLength === 0) yield;
     }
-    chunks.push(chunk);
-    missingLength -= chunk.length;
   }
 }
 
@@ -63,8 +61,10 @@ export class VideoDecoder {
   frameIndex = -1;
 
   private readonly ffmpeg: ChildProcessByStdio<null, Readable, null>;
-  private readonly frames: AsyncGenerator<Buffer[]>;
-  private currentFrame: Promise<Buffer[] | null> = Promise.resolve(null);
+  private readonly frame: Uint8Array;
+  private readonly frames: AsyncGenerator<void>;
+  private readonly enqueueTask = createTaskQueue();
+  private decodedCount = 0;
 
   constructor(private readonly video: VideoFile) {
     const input = [
@@ -83,22 +83,22 @@ export class VideoDecoder {
     const filters = `fps=${video.frameRateHz}:round=up,scale=${video.width}:${video.height}`;
     const output = ['-vf', filters, '-pix_fmt', 'rgba', '-threads', '1', '-f', 'rawvideo', '-'];
     this.ffmpeg = spawn('ffmpeg', [...input, ...output], { stdio: ['ignore', 'pipe', 'ignore'] });
-    this.frames = splitFrames(this.ffmpeg.stdout, 4 * video.width * video.height);
+    this.frame = new Uint8Array(4 * video.width * video.height);
+    this.frames = splitFrames(this.ffmpeg.stdout, this.frame);
   }
 
-  /** `frameIndex` must not decrease. Past the end of the video, resolves to its last frame. */
-  async readFrame(frameIndex: number): Promise<Pixels> {
-    for (; this.frameIndex < frameIndex; this.frameIndex++) {
-      this.currentFrame = this.currentFrame.then(
-        async (previousFrame) => (await this.frames.next()).value ?? previousFrame,
-      );
-    }
-    const chunks = await this.currentFrame;
-    if (!chunks) throw new ScanError('unreadable', `${this.video.path} has no decodable frame`);
-    const { width, height } = this.video;
-    const data = new Uint8Array(4 * width * height);
-    chunks.reduce((offset, chunk) => offset + chunk.copy(data, offset), 0);
-    return { data, width, height };
+  /** `frameIndex` must not decrease. Past the end of the video, copies its last frame. */
+  copyFrame(frameIndex: number, output: Uint8Array): Promise<void> {
+    this.frameIndex = frameIndex;
+    return this.enqueueTask(async () => {
+      while (this.decodedCount <= frameIndex && !(await this.frames.next()).done) {
+        this.decodedCount++;
+      }
+      if (this.decodedCount === 0) {
+        throw new ScanError('unreadable', `${this.video.path} has no decodable frame`);
+      }
+      output.set(this.frame);
+    });
   }
 
   close(): void {

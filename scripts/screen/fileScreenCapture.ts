@@ -28,13 +28,18 @@ interface Playback extends ScreenSource {
 function createVideoPlayback(video: VideoFile): Playback {
   // Frames and video samples advance independently, so each sequence ends up with its own decoder.
   const decoders: VideoDecoder[] = [];
+  // Allocating every frame makes garbage collection a quarter of the scan's CPU time.
+  const freeBuffers: Uint8Array[] = [];
+  const { width, height } = video;
   return {
     async getImage(timestampMs) {
       const frameIndex = Math.floor((timestampMs * video.frameRateHz) / 1000);
       decoders.sort((first, second) => second.frameIndex - first.frameIndex);
       let decoder = decoders.find((candidate) => candidate.frameIndex <= frameIndex);
       if (!decoder) decoders.push((decoder = new VideoDecoder(video)));
-      return new SharpImage(await decoder.readFrame(frameIndex));
+      const data = freeBuffers.pop() ?? new Uint8Array(4 * width * height);
+      await decoder.copyFrame(frameIndex, data);
+      return new SharpImage({ data, width, height }, () => freeBuffers.push(data));
     },
     reset: () => decoders.splice(0).forEach((decoder) => decoder.close()),
   };
