@@ -200,7 +200,8 @@ export class EncryptedHistory implements HistoryController {
     const biometricRead = await this.keys.readBiometricCopy(PROMPTS.unlock);
     const { status } = biometricRead;
     if (status === 'cancelled') return;
-    if (status === 'invalidated' || status === 'refused') this.pager.close('credentialRequired');
+    const isCopyUnusable = status === 'invalidated' || status === 'refused';
+    if (isCopyUnusable) this.pager.close('credentialRequired');
     const keyPair =
       biometricRead.status === 'read'
         ? biometricRead.keyPair
@@ -210,7 +211,7 @@ export class EncryptedHistory implements HistoryController {
           });
     if (!keyPair) return;
 
-    if (status === 'invalidated' && (await this.getLockSupport()) === 'supported') {
+    if (isCopyUnusable && (await this.getLockSupport()) === 'supported') {
       // If the user declines, the credential copy still opens the history.
       await this.keys.writeBiometricCopy(keyPair, PROMPTS.renewBiometric).catch(describeFailure);
     }

@@ -2,7 +2,7 @@ import { concatBytes, decodeUtf8, encodeUtf8 } from '@/lib/bytes';
 
 import type { Cipher } from './Cipher';
 
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 export const AES_KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;

@@ -211,6 +211,20 @@ describe('after key invalidation', () => {
     expect(getPromptKinds()).toEqual(['credential', 'biometric', 'biometric']);
   });
 
+  it('renews a biometric copy that the Keystore refuses to read', async () => {
+    const { storage, history, getPromptKinds } = await launchLocked();
+    const { getItemAsync } = storage.secretStore;
+    jest
+      .spyOn(storage.secretStore, 'getItemAsync')
+      .mockImplementation((name, options) =>
+        options ? Promise.reject(new Error('unrecoverable key')) : getItemAsync(name),
+      );
+
+    await history.unlock();
+
+    expect(getPromptKinds()).toEqual(['credential', 'biometric']);
+  });
+
   it('opens the records when the user declines to renew the biometric copy', async () => {
     const { history, security, answerPrompts, getRecords } = await launchLocked();
     security.enrolBiometric();
