@@ -23,6 +23,8 @@ function computeWeightedMean(terms: { score: number | null; weight: number }[]):
 export function fuseSignals(signals: SignalScore[]): number {
   const pAi = computeWeightedMean(signals.filter((signal) => signal.applicable));
   if (pAi === null) throw new RangeError('signals has no applicable score to fuse');
+  // NaN fails every threshold comparison, and so would read as LEANS_ORGANIC.
+  if (Number.isNaN(pAi)) throw new RangeError('signals has a score that is NaN');
   return pAi;
 }
 

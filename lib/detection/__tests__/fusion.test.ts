@@ -29,6 +29,15 @@ describe('fuseSignals', () => {
       RangeError,
     );
   });
+
+  test('throws when a score is NaN', () => {
+    const signals = [
+      createSignalScore('primaryClassifier', 0.9),
+      createSignalScore('noiseResidual', NaN),
+    ];
+
+    expect(() => fuseSignals(signals)).toThrow(RangeError);
+  });
 });
 
 test('fuseCropScores fuses each crop and leaves an uncovered one null', () => {
