@@ -59,7 +59,7 @@ export function createServices(adapters: Adapters): Services {
 
   async function chooseImage(): Promise<void> {
     const item = await shareIntake.pickImage();
-    if (item) await scan.scanImage(item);
+    if (item) await scan.queueImageScan(item);
   }
 
   return { scan, history, settings, overlay, lifecycle, chooseImage };

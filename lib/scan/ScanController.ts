@@ -79,6 +79,12 @@ export class ScanController {
     });
   }
 
+  /** Like `scanImage`, but waits for a running scan to end. */
+  async queueImageScan(item: SharedItem): Promise<void> {
+    while (this.isScanning()) await this.waitUntilSettled();
+    await this.scanImage(item);
+  }
+
   /** Asks for consent, then scans the screen. Resolves to null, and does nothing, during a scan. */
   scanScreen({ movesAppToBackground = false } = {}): Promise<ScanOutcome | null> {
     return this.startScan('screen', async (context) => {

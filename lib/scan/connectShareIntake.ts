@@ -6,8 +6,7 @@ export function connectShareIntake(shareIntake: ShareIntake, controller: ScanCon
   async function scanPendingShares(): Promise<void> {
     let item = await shareIntake.takePendingShare();
     while (item) {
-      while (controller.isScanning()) await controller.waitUntilSettled();
-      await controller.scanImage(item);
+      await controller.queueImageScan(item);
       item = await shareIntake.takePendingShare();
     }
   }

@@ -87,6 +87,14 @@ describe('an image scan', () => {
     expect(savedRecords).toHaveLength(1);
   });
 
+  test('that is queued during another scan runs after it', async () => {
+    const { controller, savedRecords } = createController();
+
+    await Promise.all([1, 2, 3].map(() => controller.queueImageScan(photo)));
+
+    expect(savedRecords).toHaveLength(3);
+  });
+
   test('supersedes a pending consent request', async () => {
     const { controller, screenCapture, savedRecords } = createController();
     const screenScan = controller.scanScreen();
