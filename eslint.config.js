@@ -5,9 +5,14 @@ const TOOLING = ['@/dev/*', '@/test/*', '@/scripts/*'];
 const NATIVE = ['@/modules/*', '@/lib/device/*'];
 const VIEWS = ['@/app/*', '@/components/*'];
 const REACT = ['react', 'react-native', 'react-native-*'];
+const OUTSIDE_LIB = [...TOOLING, ...NATIVE, ...VIEWS, ...REACT];
+const ABOVE_DETECTION = ['history', 'overlay', 'presentation', 'scan', 'settings'].map(
+  (directory) => `@/lib/${directory}/*`,
+);
 
 function restrictImports(files, group) {
-  const message = 'Imports point one way: app → components → lib, and lib/device → modules.';
+  const message =
+    'Imports point one way: app → components → lib → lib/detection, and lib/device → modules.';
   return {
     files,
     ignores: ['**/__tests__/**'],
@@ -27,7 +32,8 @@ module.exports = defineConfig([
   restrictImports(['index.ts'], TOOLING),
   restrictImports(['app/**'], [...TOOLING, ...NATIVE]),
   restrictImports(['components/**'], [...TOOLING, ...NATIVE, '@/app/*']),
-  restrictImports(['lib/**'], [...TOOLING, ...NATIVE, ...VIEWS, ...REACT]),
+  restrictImports(['lib/**'], OUTSIDE_LIB),
+  restrictImports(['lib/detection/**'], [...OUTSIDE_LIB, ...ABOVE_DETECTION]),
   restrictImports(['lib/device/**', 'modules/**'], [...TOOLING, ...VIEWS]),
   {
     // JS timers and animation frames stop while another app is in the foreground.

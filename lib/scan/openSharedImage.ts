@@ -9,8 +9,8 @@ import { ScanError } from './ScanError';
 import type { Provenance } from './scanRecord';
 import { MAX_FILE_BYTES, type SharedItem } from './ShareIntake';
 
-export const MAX_PIXEL_COUNT = 250_000_000;
-export const MIN_SIDE_PIXELS = 32;
+const MAX_PIXEL_COUNT = 250_000_000;
+const MIN_SIDE_PIXELS = 32;
 const MAGIC_BYTE_COUNT = 64;
 const IMAGE_FORMATS: ImageFormat[] = ['jpeg', 'png', 'webp'];
 

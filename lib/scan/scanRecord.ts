@@ -1,16 +1,12 @@
 import { z } from 'zod';
 
+import { provenanceSchema } from '@/lib/detection/provenance/provenanceSchema';
 import { probabilitySchema, signalScoreSchema } from '@/lib/detection/signalScore';
 import { QUALITY_FLAGS, VERDICTS } from '@/lib/detection/verdict';
 
 import { DEPTHS } from './depth';
 
-const provenanceSchema = z.object({
-  declaresAi: z.boolean(),
-  generator: z.string().nullable(),
-});
-/** What a shared file's metadata claims. It is never verified and never enters pAi. */
-export type Provenance = z.infer<typeof provenanceSchema>;
+export type { Provenance } from '@/lib/detection/provenance/provenanceSchema';
 
 export const scanRecordSchema = z.object({
   id: z.string(),

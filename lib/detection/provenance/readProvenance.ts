@@ -1,7 +1,6 @@
-import type { Provenance } from '@/lib/scan/scanRecord';
-
 import { findC2paDeclarations } from './c2pa';
 import type { Container } from './container';
+import type { Provenance } from './provenanceSchema';
 import { findTagDeclarations } from './tagDeclarations';
 import { readTextTags } from './textTags';
 
