@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import type { ModelName } from '@/lib/detection/modelRuntime';
 
 import { PROJECT_DIRECTORY, runPackageCommand } from './project';
 
-const MODEL_NAMES: ModelName[] = ['classifier', 'faceDetector', 'faceLandmarks'];
+const MODELS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/models');
 const TOOLING_PATTERN = /^\/?(dev|test|scripts)\/|__tests__|node_modules\/onnxruntime-(node|web)\//;
 
 interface ExportMetadata {
@@ -32,11 +30,11 @@ export function checkBundle(outputDirectory: string): void {
   const metadata: ExportMetadata = JSON.parse(readOutput('metadata.json').toString());
   const { bundle, assets } = metadata.fileMetadata.android;
   const models = assets.filter(({ ext }) => ext === 'onnx').map((asset) => readOutput(asset.path));
-  for (const name of MODEL_NAMES) {
-    const expected = readFileSync(path.join(PROJECT_DIRECTORY, `assets/models/${name}.onnx`));
+  for (const fileName of readdirSync(MODELS_DIRECTORY).filter((name) => name.endsWith('.onnx'))) {
+    const expected = readFileSync(path.join(MODELS_DIRECTORY, fileName));
     assert.ok(
       models.some((model) => model.equals(expected)),
-      `the export lacks ${name}.onnx`,
+      `the export lacks ${fileName}`,
     );
   }
 
