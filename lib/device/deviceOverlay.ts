@@ -2,7 +2,7 @@ import type { Overlay, ResultPanel } from '@/lib/overlay/Overlay';
 import { overlayModule, type OverlayResources } from '@/modules/overlay';
 
 const RESOURCES: OverlayResources = {
-  // app/App.tsx loads these families, which registers them with React Native's font manager.
+  // The app loads these families at launch, which registers them with React Native's font manager.
   regularFont: 'Inter-Regular',
   semiBoldFont: 'Inter-SemiBold',
   boldFont: 'Inter-Bold',
