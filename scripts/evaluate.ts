@@ -16,6 +16,7 @@ type ConditionReports = Record<string, ConditionReport>;
 
 interface Options {
   condition: ScanCondition[];
+  source?: string[];
   perSource?: number;
   jobs?: number;
   output?: string;
@@ -36,7 +37,11 @@ function mergeIntoFile(outputPath: string, conditions: ConditionReports): Condit
 }
 
 async function evaluateLabels(csvPath: string, options: Options): Promise<void> {
-  const files = limitPerSource(readLabels(resolveArgumentPath(csvPath)), options.perSource);
+  const labelledFiles = readLabels(resolveArgumentPath(csvPath));
+  const files = limitPerSource(
+    labelledFiles.filter(({ source }) => options.source?.includes(source) ?? true),
+    options.perSource,
+  );
   let conditions: ConditionReports = {};
   for (const condition of options.condition) {
     conditions[condition] = createConditionReport(
@@ -66,6 +71,7 @@ program
       .choices(Object.keys(CONDITION_SCANS))
       .default(['original', 'social', 'screen']),
   )
+  .option('--source <name...>', 'scan only the files of these sources')
   .option(
     '--per-source <count>',
     'scan at most this many files of each source',

@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import sharp from 'sharp';
-
 import type { Engine } from '@/lib/detection/Engine';
 import type { Condition } from '@/lib/detection/evaluationReport';
 import type { ScanOutcome } from '@/lib/scan/scanState';
@@ -11,52 +9,40 @@ import {
   runImageScan,
   runScreenScan,
 } from '@/scripts/node/runScan';
-import { openPixels } from '@/scripts/node/sharpImage';
+import { createStaticScreenCapture } from '@/scripts/screen/fileScreenCapture';
 import { renderFeedScreen } from '@/scripts/screen/renderFeedScreen';
 
-import { createMemoizedScreenCapture } from './createMemoizedScreenCapture';
+import {
+  createDisplayedCopy,
+  createLetterboxedCopy,
+  createRecompressedCopy,
+  createResizedCopy,
+  createSocialCopy,
+} from './imageCopies';
 
-const SOCIAL_MAX_SHORT_SIDE_PX = 512;
-const SOCIAL_MAX_SCALE = 0.9;
-const SOCIAL_JPEG_QUALITY = 75;
+/**
+ * The conditions beyond the app's report are controls. `displayed` has the pixels of `screen`
+ * without the feed; the others each apply one everyday alteration.
+ */
+export type ScanCondition = Condition | 'displayed' | 'resized' | 'recompressed' | 'letterboxed';
 
-/** `displayed` is the control for `screen`: the same pixels, shared as a file without the feed. */
-export type ScanCondition = Condition | 'displayed';
+type ConditionScan = (engine: Engine, filePath: string) => Promise<ScanOutcome>;
 
-async function createSocialCopy(filePath: string): Promise<Uint8Array> {
-  const { width, height } = await sharp(filePath).metadata();
-  const shortSide = Math.min(
-    SOCIAL_MAX_SHORT_SIDE_PX,
-    Math.round(SOCIAL_MAX_SCALE * Math.min(width, height)),
-  );
-  return sharp(filePath, { autoOrient: true })
-    .flatten({ background: '#FFFFFF' })
-    .resize(shortSide, shortSide, { fit: 'outside' })
-    .jpeg({ quality: SOCIAL_JPEG_QUALITY })
-    .toBuffer();
+function createCopyScan(createCopy: (filePath: string) => Promise<Uint8Array>): ConditionScan {
+  return async (engine, filePath) =>
+    runImageScan(engine, { kind: 'file', bytes: await createCopy(filePath) });
 }
 
-async function createDisplayedCopy(filePath: string): Promise<Uint8Array> {
-  const { pixels, pictureRegion } = await renderFeedScreen(await readFile(filePath));
-  const { x: left, y: top, width, height } = pictureRegion;
-  return openPixels(pixels)
-    .extract({ left, top, width, height })
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-}
-
-export const CONDITION_SCANS: Record<
-  ScanCondition,
-  (engine: Engine, filePath: string) => Promise<ScanOutcome>
-> = {
+export const CONDITION_SCANS: Record<ScanCondition, ConditionScan> = {
   original: async (engine, filePath) => runImageScan(engine, await readSharedItem(filePath)),
-  social: async (engine, filePath) =>
-    runImageScan(engine, { kind: 'file', bytes: await createSocialCopy(filePath) }),
+  social: createCopyScan(createSocialCopy),
   screen: async (engine, filePath) => {
     const { pixels } = await renderFeedScreen(await readFile(filePath));
-    return runScreenScan(engine, createMemoizedScreenCapture(pixels), 'QUICK');
+    return runScreenScan(engine, createStaticScreenCapture(pixels), 'QUICK');
   },
-  displayed: async (engine, filePath) =>
-    runImageScan(engine, { kind: 'file', bytes: await createDisplayedCopy(filePath) }),
+  displayed: createCopyScan(createDisplayedCopy),
+  resized: createCopyScan(createResizedCopy),
+  recompressed: createCopyScan(createRecompressedCopy),
+  letterboxed: createCopyScan(createLetterboxedCopy),
   clips: (engine, filePath) => runFileScreenScan(engine, filePath, 'DEEP'),
 };
