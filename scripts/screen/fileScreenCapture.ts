@@ -1,37 +1,26 @@
 import { readFile } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import sharp from 'sharp';
 
 import { FakeScreenCapture, type ScreenSource } from '@/dev/fakes/FakeScreenCapture';
-import { getBounds, type Pixels } from '@/lib/detection/image';
+import { getBounds, type ImageSource, type Pixels } from '@/lib/detection/image';
 import { ScanError } from '@/lib/scan/ScanError';
 import type { ScreenCapture } from '@/lib/scan/ScreenCapture';
 import { sharpDecoder, SharpImage } from '@/scripts/node/sharpImage';
 
 import { probeVideo, VideoDecoder, type VideoFile } from './VideoDecoder';
 
-export interface PlaybackOptions {
-  /** Delivers frames and samples at the phone's pace instead of on demand. */
-  isRealTime?: boolean;
-}
-
-interface Playback extends ScreenSource {
-  /** Frees what the ended session held. */
-  reset?(): void;
-}
-
 /**
  * A clip shorter than the scan holds its last frame: a loop would repeat evidence and add a false
  * period to the pulse and blink series.
  */
-function createVideoPlayback(video: VideoFile): Playback {
+function createVideoScreenCapture(video: VideoFile): ScreenCapture {
   // Frames and video samples advance independently, so each sequence ends up with its own decoder.
   const decoders: VideoDecoder[] = [];
   // Allocating every frame makes garbage collection a quarter of the scan's CPU time.
   const freeBuffers: Uint8Array[] = [];
   const { width, height } = video;
-  return {
+  const screen: ScreenSource = {
     async getImage(timestampMs) {
       const frameIndex = Math.floor((timestampMs * video.frameRateHz) / 1000);
       decoders.sort((first, second) => second.frameIndex - first.frameIndex);
@@ -41,29 +30,35 @@ function createVideoPlayback(video: VideoFile): Playback {
       await decoder.copyFrame(frameIndex, data);
       return new SharpImage({ data, width, height }, () => freeBuffers.push(data));
     },
-    reset: () => decoders.splice(0).forEach((decoder) => decoder.close()),
   };
-}
-
-function createCapture(playback: Playback, { isRealTime }: PlaybackOptions): ScreenCapture {
-  let startTimeMs = 0;
-  const waitUntil = (timestampMs: number): Promise<void> =>
-    sleep(Math.max(0, startTimeMs + timestampMs - performance.now()));
-  const screen = isRealTime ? { ...playback, waitUntil } : playback;
   const capture = new FakeScreenCapture(screen, { consentMode: 'grant' });
   capture.store.subscribe(({ activeSession }) => {
-    if (activeSession) startTimeMs = performance.now();
-    else playback.reset?.();
+    if (!activeSession) decoders.splice(0).forEach((decoder) => decoder.close());
   });
   return capture;
 }
 
-/** Returns a capture that grants every request and shows `pixels` as a static screen. */
-export function createStaticScreenCapture(
-  pixels: Pixels,
-  options: PlaybackOptions = {},
-): ScreenCapture {
-  return createCapture({ getImage: async () => new SharpImage(pixels) }, options);
+/**
+ * Returns a capture that grants every request and shows `pixels` as a static screen. Every frame
+ * gets the same reads, so each distinct read is computed once.
+ */
+export function createStaticScreenCapture(pixels: Pixels): ScreenCapture {
+  const image = new SharpImage(pixels);
+  const reads = new Map<string, Promise<Pixels>>();
+  const screen: ImageSource = {
+    width: image.width,
+    height: image.height,
+    extractRegion: (region, outputSize) => image.extractRegion(region, outputSize),
+    readRegion(region, outputSize) {
+      const key = JSON.stringify([region, outputSize]);
+      const read = reads.get(key) ?? image.readRegion(region, outputSize);
+      reads.set(key, read);
+      return read;
+    },
+    getDisplaySource: () => image.getDisplaySource(),
+    release() {},
+  };
+  return new FakeScreenCapture({ getImage: async () => screen }, { consentMode: 'grant' });
 }
 
 async function decodeImageFile(path: string): Promise<Pixels> {
@@ -77,12 +72,9 @@ async function decodeImageFile(path: string): Promise<Pixels> {
  * Returns a capture that grants every request and shows an image or plays a video, from its start,
  * at the file's own size. Rejects with `ScanError('unreadable')` for any other file.
  */
-export async function createFileScreenCapture(
-  path: string,
-  options: PlaybackOptions = {},
-): Promise<ScreenCapture> {
+export async function createFileScreenCapture(path: string): Promise<ScreenCapture> {
   const [imageMetadata] = await Promise.allSettled([sharp(path).metadata()]);
   return imageMetadata.status === 'fulfilled'
-    ? createStaticScreenCapture(await decodeImageFile(path), options)
-    : createCapture(createVideoPlayback(await probeVideo(path)), options);
+    ? createStaticScreenCapture(await decodeImageFile(path))
+    : createVideoScreenCapture(await probeVideo(path));
 }

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { Pixels, Rectangle } from '@/lib/detection/image';
+import { getBounds, type Pixels, type Rectangle, type Size } from '@/lib/detection/image';
 
 import {
   APP_BAR_BOTTOM,
@@ -17,6 +17,8 @@ const FEED_JPEG_QUALITY = 80;
 const MAX_PICTURE_HEIGHT_PX = 1760;
 const PICTURE_TOP_PX = APP_BAR_BOTTOM + POST_HEADER_HEIGHT;
 const ROW_BYTE_LENGTH = 4 * PHONE_SCREEN.width;
+const PICTURE_OFFSET = PICTURE_TOP_PX * ROW_BYTE_LENGTH;
+const TAB_BAR_OFFSET = (PHONE_SCREEN.height - TAB_BAR_HEIGHT) * ROW_BYTE_LENGTH;
 
 export interface FeedScreen {
   pixels: Pixels;
@@ -40,33 +42,34 @@ function renderEmptyFeed(): Promise<Pixels> {
   return canvas.render();
 }
 
-/** Inserts a full-width `picture` under the post's header, which pushes its footer down. */
-function insertPicture(feed: Pixels, picture: Pixels): Pixels {
-  const pictureOffset = PICTURE_TOP_PX * ROW_BYTE_LENGTH;
-  const tabBarOffset = (feed.height - TAB_BAR_HEIGHT) * ROW_BYTE_LENGTH;
-  const data = feed.data.slice();
-  data.copyWithin(
-    pictureOffset + picture.data.length,
-    pictureOffset,
-    tabBarOffset - picture.data.length,
-  );
-  data.set(picture.data, pictureOffset);
-  return { ...feed, data };
+/** As in a real feed, a picture that is too tall for the screen loses its top and bottom. */
+export function getFeedPictureSize(size: Size): Size {
+  const { width } = PHONE_SCREEN;
+  const height = Math.ceil((width * size.height) / size.width);
+  return { width, height: Math.min(MAX_PICTURE_HEIGHT_PX, height) };
 }
 
-/**
- * Recompresses an image as JPEG quality 80 and shows it 1080 px wide in a 1080 x 2400 feed. As in a
- * real feed, an image that is too tall for the screen is cropped at the top and bottom.
- */
+/** `picture` has the size of the one that `screen` was rendered with. */
+export function replaceFeedPicture(screen: Pixels, picture: Pixels): void {
+  screen.data.set(picture.data, PICTURE_OFFSET);
+}
+
+/** Inserts `picture`, of a `getFeedPictureSize`, between a post's header and its footer. */
+export async function renderFeed(picture: Pixels): Promise<FeedScreen> {
+  const feed = await (emptyFeed ??= renderEmptyFeed());
+  const pixels = { ...feed, data: feed.data.slice() };
+  const { length } = picture.data;
+  pixels.data.copyWithin(PICTURE_OFFSET + length, PICTURE_OFFSET, TAB_BAR_OFFSET - length);
+  replaceFeedPicture(pixels, picture);
+  return { pixels, pictureRegion: { ...getBounds(picture), y: PICTURE_TOP_PX } };
+}
+
+/** Recompresses an image as JPEG quality 80 and shows it 1080 px wide in a 1080 x 2400 feed. */
 export async function renderFeedScreen(imageBytes: Uint8Array): Promise<FeedScreen> {
   const { data: jpeg, info } = await sharp(imageBytes, { autoOrient: true })
     .flatten({ background: '#FFFFFF' })
     .jpeg({ quality: FEED_JPEG_QUALITY, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
-  const { width } = PHONE_SCREEN;
-  const height = Math.min(MAX_PICTURE_HEIGHT_PX, Math.ceil((width * info.height) / info.width));
-  const pictureRegion = { x: 0, y: PICTURE_TOP_PX, width, height };
-  const picture = await renderPicture({ bytes: jpeg, rectangle: pictureRegion, cornerRadius: 0 });
-  emptyFeed ??= renderEmptyFeed();
-  return { pixels: insertPicture(await emptyFeed, picture), pictureRegion };
+  const rectangle = getBounds(getFeedPictureSize(info));
+  return renderFeed(await renderPicture({ bytes: jpeg, rectangle, cornerRadius: 0 }));
 }
