@@ -34,11 +34,7 @@ export function computeCorrelation(first: readonly number[], second: readonly nu
   return scale > 0 ? computeDotProduct(subtractMean(first), subtractMean(second)) / scale : 0;
 }
 
-/** Returns the nearest-rank quantile of a non-empty series; `fraction` is from 0 to 1. */
-export function computeQuantile(values: readonly number[], fraction: number): number {
-  return Float64Array.from(values).sort()[Math.round(fraction * (values.length - 1))];
-}
-
+/** Of the two middle values of an even count, returns the larger. `values` must not be empty. */
 export function computeMedian(values: readonly number[]): number {
-  return computeQuantile(values, 0.5);
+  return Float64Array.from(values).sort()[values.length >> 1];
 }

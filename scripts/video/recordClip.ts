@@ -9,7 +9,7 @@ import type { LabelledFile } from '@/scripts/evaluation/labels';
 import { createFileScreenCapture } from '@/scripts/screen/fileScreenCapture';
 
 /** Plays a clip as the whole screen of a DEEP scan, and records its series. */
-export async function recordClip(faceModels: FaceModels, clipPath: string): Promise<VideoSeries> {
+async function recordClip(faceModels: FaceModels, clipPath: string): Promise<VideoSeries> {
   const capture = await createFileScreenCapture(clipPath);
   const request = { ...createCaptureRequest('DEEP'), movesAppToBackground: false };
   const consent = await capture.requestSession(request);

@@ -1,5 +1,6 @@
 import type { ImageSource, Point, Rectangle, Size } from '../image';
 import { readLuma } from '../region/lumaPlane';
+import { clamp } from '../statistics';
 
 const GRID_SIDE = 8;
 const CELL_SIDE_PX = 6;
@@ -33,7 +34,7 @@ export async function findDetailPoints(image: ImageSource, region: Rectangle): P
 /** Returns the rectangle of `size` inside `region` whose centre is closest to `centre`. */
 export function centreWindow(region: Rectangle, centre: Point, { width, height }: Size): Rectangle {
   const clampOffset = (offset: number, maxOffset: number): number =>
-    Math.max(0, Math.min(maxOffset, Math.round(offset)));
+    clamp(Math.round(offset), 0, maxOffset);
   return {
     x: region.x + clampOffset(centre.x - region.x - width / 2, region.width - width),
     y: region.y + clampOffset(centre.y - region.y - height / 2, region.height - height),

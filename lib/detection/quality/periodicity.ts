@@ -1,3 +1,4 @@
+import { computeGoertzelPower } from '../goertzel';
 import type { LumaPlane } from '../region/lumaPlane';
 import { computeMean } from '../statistics';
 
@@ -34,17 +35,9 @@ export function computeDifferenceProfile(
   return sums.map((sum) => sum / rowCount);
 }
 
-/** The Goertzel algorithm: the amplitude of one frequency of zero-mean `samples`. */
+/** Returns the amplitude of one frequency of zero-mean `samples`. */
 function computeAmplitude(samples: Float32Array, frequency: number): number {
-  const coefficient = 2 * Math.cos(2 * Math.PI * frequency);
-  let previous = 0;
-  let beforePrevious = 0;
-  for (let index = 0, length = samples.length; index < length; index++) {
-    const current = samples[index] + coefficient * previous - beforePrevious;
-    beforePrevious = previous;
-    previous = current;
-  }
-  const power = previous ** 2 + beforePrevious ** 2 - coefficient * previous * beforePrevious;
+  const power = computeGoertzelPower(samples, frequency);
   return (2 * Math.sqrt(Math.max(0, power))) / samples.length;
 }
 

@@ -1,4 +1,6 @@
 import { getBounds, getShortSide, type ImageSource, type Rectangle, type Size } from '../image';
+import { computeLuma } from '../luma';
+import { computeSum } from '../statistics';
 import { expandRectangle, getIntersection, mapRectangle } from './rectangles';
 
 /** One byte of luma per pixel, row by row. */
@@ -14,13 +16,8 @@ export async function readLuma(
   region: Rectangle,
   { width, height }: Size,
 ): Promise<LumaPlane> {
-  const rgba = (await image.readRegion(region, { width, height })).data;
-  const pixelCount = width * height;
-  const data = new Uint8Array(pixelCount);
-  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
-    data[index] = (77 * rgba[offset] + 150 * rgba[offset + 1] + 29 * rgba[offset + 2] + 128) >> 8;
-  }
-  return { data, width, height };
+  const { data } = await image.readRegion(region, { width, height });
+  return { data: computeLuma(data), width, height };
 }
 
 /** Scales `size` down to a short side of `shortSide` and to at most `maxPixelCount` pixels. */
@@ -108,7 +105,6 @@ export function getMode(histogram: Int32Array): number {
 
 /** Returns the share of the histogram's pixels that are within `tolerance` of `luma`. */
 export function getShareNear(histogram: Int32Array, luma: number, tolerance: number): number {
-  const sum = (counts: Int32Array): number => counts.reduce((total, count) => total + count, 0);
   const nearCounts = histogram.subarray(Math.max(0, luma - tolerance), luma + tolerance + 1);
-  return sum(nearCounts) / Math.max(1, sum(histogram));
+  return computeSum(nearCounts) / Math.max(1, computeSum(histogram));
 }

@@ -21,7 +21,7 @@ const BAND_OFFSETS = Uint8Array.from({ length: BLOCK_AREA }, (_, index) => {
   const isOnAxis = Math.min(u, v) === 0 && u + v >= BAND_THRESHOLDS[0];
   return LEVEL_COUNT * (BANDS[u + v] + (isOnAxis ? BAND_THRESHOLDS.length : 0));
 });
-/** The orthonormal DCT-II's factors: COSINES[k] = cos(k * pi / 16) / 2. */
+/** The orthonormal DCT-II's factors: Ck = cos(k * pi / 16) / 2. */
 const [, C1, C2, C3, C4, C5, C6, C7] = Array.from(
   { length: BLOCK_SIDE },
   (_, k) => Math.cos((k * Math.PI) / 16) / 2,

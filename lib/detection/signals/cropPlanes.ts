@@ -1,4 +1,5 @@
 import { CONTENT_SIDE, TILE_BYTE_LENGTH, TILE_SIDE, type CropViews } from '../cropViews';
+import { computeLuma } from '../luma';
 
 /** Two tiles from each row and column of the 3 x 3 grid: all nine take too long without a JIT. */
 export const MEASURED_TILE_INDICES = [0, 1, 3, 5, 7, 8];
@@ -16,15 +17,10 @@ export interface CropPlanes {
 }
 
 export function createPlane(rgba: Uint8Array, side: number): Plane {
-  const luma = new Uint8Array(side * side);
-  for (let index = 0, offset = 0; index < luma.length; index++, offset += 4) {
-    // Rec. 601 weights, as JPEG uses, in 8-bit fixed point.
-    luma[index] = (77 * rgba[offset] + 150 * rgba[offset + 1] + 29 * rgba[offset + 2] + 128) >> 8;
-  }
-  return { side, rgba, luma };
+  return { side, rgba, luma: computeLuma(rgba) };
 }
 
-export function createCropPlanes({ content, tiles }: CropViews): CropPlanes {
+export function createCropPlanes({ content, tiles }: Omit<CropViews, 'scaledTiles'>): CropPlanes {
   return {
     content: createPlane(content, CONTENT_SIDE),
     tiles: MEASURED_TILE_INDICES.map((index) =>

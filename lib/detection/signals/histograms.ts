@@ -1,8 +1,9 @@
+import { computeSum } from '../statistics';
+
 /** Returns the square root of each bin's share, which evens out the variance of the bins. */
 export function normalizeHistogram(counts: ArrayLike<number>): number[] {
-  const values = Array.from(counts);
-  const total = values.reduce((sum, count) => sum + count, 0) || 1;
-  return values.map((count) => Math.sqrt(count / total));
+  const total = computeSum(counts) || 1;
+  return Array.from(counts, (count) => Math.sqrt(count / total));
 }
 
 export function getLogPercentiles(values: number[]): number[] {

@@ -23,43 +23,61 @@ const SHIFTED_TRIPLES = Uint8Array.from(
 );
 const RUN_LENGTH_PX = 31;
 
+/** One row or column of a plane, without its two end pixels. */
+interface Line {
+  start: number;
+  /** The index distance to the next pixel along the line, and to the neighbours across it. */
+  stride: number;
+  reach: number;
+  runCount: number;
+}
+
+interface ResidualCounts {
+  tripleCounts: Int32Array;
+  runMagnitudes: number[];
+}
+
+function countLine(
+  luma: Uint8Array,
+  { start, stride, reach, runCount }: Line,
+  levels: Uint8Array,
+  { tripleCounts, runMagnitudes }: ResidualCounts,
+): void {
+  let triple = (TRIPLE_COUNT - 1) / 2;
+  let index = start;
+  let previous = luma[index - stride];
+  let current = luma[index];
+  for (let run = 0; run < runCount; run++) {
+    let magnitude = 0;
+    for (const end = index + RUN_LENGTH_PX * stride; index < end; index += stride) {
+      const next = luma[index + stride];
+      const residual = current * 4 - previous - next - luma[index - reach] - luma[index + reach];
+      triple = SHIFTED_TRIPLES[triple] + levels[residual + MAX_RESIDUAL];
+      tripleCounts[triple]++;
+      magnitude += residual < 0 ? -residual : residual;
+      previous = current;
+      current = next;
+    }
+    runMagnitudes.push(magnitude / RUN_LENGTH_PX);
+  }
+}
+
 /**
  * Counts the triples of quantised Laplacian residuals along every `lineStep`-th row and column,
  * and collects the mean residual magnitude of each run of `RUN_LENGTH_PX` pixels.
  */
 function describeResiduals(planes: Plane[], levels: Uint8Array, lineStep: number): number[] {
-  const tripleCounts = new Int32Array(TRIPLE_COUNT);
-  const runMagnitudes: number[] = [];
-
-  function scanLine(luma: Uint8Array, side: number, start: number, stride: number): void {
-    let triple = (TRIPLE_COUNT - 1) / 2;
-    let index = start;
-    for (let run = Math.floor((side - 2) / RUN_LENGTH_PX); run > 0; run--) {
-      let magnitude = 0;
-      for (const end = index + RUN_LENGTH_PX * stride; index < end; index += stride) {
-        const residual =
-          4 * luma[index] -
-          luma[index - 1] -
-          luma[index + 1] -
-          luma[index - side] -
-          luma[index + side];
-        triple = SHIFTED_TRIPLES[triple] + levels[residual + MAX_RESIDUAL];
-        tripleCounts[triple]++;
-        magnitude += residual < 0 ? -residual : residual;
-      }
-      runMagnitudes.push(magnitude / RUN_LENGTH_PX);
-    }
-  }
-
+  const counts: ResidualCounts = { tripleCounts: new Int32Array(TRIPLE_COUNT), runMagnitudes: [] };
   for (const { luma, side } of planes) {
+    const runCount = Math.floor((side - 2) / RUN_LENGTH_PX);
     for (let line = 1; line < side - 1; line += lineStep) {
-      scanLine(luma, side, line * side + 1, 1);
-      scanLine(luma, side, side + line, side);
+      countLine(luma, { start: line * side + 1, stride: 1, reach: side, runCount }, levels, counts);
+      countLine(luma, { start: side + line, stride: side, reach: 1, runCount }, levels, counts);
     }
   }
   return [
-    ...normalizeHistogram(mergeOppositeSigns(tripleCounts)),
-    ...getLogPercentiles(runMagnitudes),
+    ...normalizeHistogram(mergeOppositeSigns(counts.tripleCounts)),
+    ...getLogPercentiles(counts.runMagnitudes),
   ];
 }
 

@@ -2,8 +2,8 @@
  * blinkRate. A talking person blinks about 26 times a minute. Generated faces spread more widely:
  * one animated from a photo may never blink, and the eyes of an unstable swap flutter.
  */
-import type { FaceObservation } from './faceObservation';
 import { computeMedian } from '../statistics';
+import type { FaceObservation } from './faceObservation';
 
 /** The open-eye baseline is local, because gaze, pose and smiles change it within seconds. */
 const BASELINE_RADIUS_MS = 1000;
@@ -24,7 +24,7 @@ export type EyeObservation = Omit<FaceObservation, 'skinColors'>;
  * Returns each observation's openness as a fraction of the local baseline. The face mesh closes its
  * eyelids only partly on a closed eye, so the eye aspect ratio is multiplied by the eye's darkness.
  */
-export function computeOpenness(observations: EyeObservation[]): number[] {
+function computeOpenness(observations: EyeObservation[]): number[] {
   const values = observations.map(
     ({ eyeAspectRatio, eyeDarkness }) => eyeAspectRatio * eyeDarkness,
   );

@@ -1,9 +1,9 @@
 import type { NotApplicableReason, VideoSignalKey } from '../signalScore';
+import { clamp } from '../statistics';
 import { computeBlinkLogLikelihoodRatio, countBlinks } from './blinks';
 import type { FaceObservation } from './faceObservation';
 import { computeFlicker, estimatePulse } from './pulse';
 import type { VideoSeries } from './recordVideoSeries';
-import { clamp } from '../statistics';
 import { measureTextureConsistency } from './textureConsistency';
 import type { Measurement } from './videoHead';
 

@@ -1,7 +1,7 @@
 /** Sparse pyramidal Lucas-Kanade optical flow, in its inverse compositional form. */
 import type { Pixels, Point, Size } from '../image';
 
-export const PATCH_SIDE_PX = 8;
+const PATCH_SIDE_PX = 8;
 export const PATCH_AREA = PATCH_SIDE_PX * PATCH_SIDE_PX;
 const LEVEL_COUNT = 3;
 const MAX_ITERATION_COUNT = 4;
@@ -11,6 +11,8 @@ const TENSOR_DAMPING = PATCH_AREA / 2;
 
 interface Plane extends Size {
   data: Uint8Array;
+  /** The byte distance between two pixels of a row. */
+  step: number;
 }
 
 /** The green channel at full, half and quarter resolution. */
@@ -37,29 +39,26 @@ export interface PatchMatch {
   residuals: Float32Array;
 }
 
-function extractGreen({ data: rgba, width, height }: Pixels): Plane {
-  const data = new Uint8Array(width * height);
-  for (let index = 0, count = data.length; index < count; index++) {
-    data[index] = rgba[4 * index + 1];
-  }
-  return { data, width, height };
-}
-
-function halvePlane({ data: input, width: inputWidth, height: inputHeight }: Plane): Plane {
-  const [width, height] = [inputWidth >> 1, inputHeight >> 1];
+function halvePlane(plane: Plane): Plane {
+  const { data: input, step } = plane;
+  const rowStep = plane.width * step;
+  const width = plane.width >> 1;
+  const height = plane.height >> 1;
   const data = new Uint8Array(width * height);
   for (let y = 0, index = 0; y < height; y++) {
-    let upper = 2 * y * inputWidth;
-    let lower = upper + inputWidth;
-    for (let x = 0; x < width; x++) {
-      data[index++] = (input[upper++] + input[upper++] + input[lower++] + input[lower++]) >> 2;
+    const end = index + width;
+    for (let upper = 2 * y * rowStep; index < end; upper += step * 2) {
+      const lower = upper + rowStep;
+      data[index++] =
+        (input[upper] + input[upper + step] + input[lower] + input[lower + step]) >> 2;
     }
   }
-  return { data, width, height };
+  return { data, width, height, step: 1 };
 }
 
-export function buildPyramid(pixels: Pixels): Pyramid {
-  const pyramid = [extractGreen(pixels)];
+/** The first level is a view of the green bytes of `pixels`, since few of them are ever read. */
+export function buildPyramid({ data, width, height }: Pixels): Pyramid {
+  const pyramid: Pyramid = [{ data: data.subarray(1), width, height, step: 4 }];
   while (pyramid.length < LEVEL_COUNT) pyramid.push(halvePlane(pyramid[pyramid.length - 1]));
   return pyramid;
 }
@@ -69,16 +68,17 @@ function containsPatch({ width, height }: Plane, left: number, top: number): boo
   return left >= 1 && top >= 1 && left + PATCH_SIDE_PX < width && top + PATCH_SIDE_PX < height;
 }
 
-function createTemplate({ data, width }: Plane, left: number, top: number): Template {
+function createTemplate({ data, width, step }: Plane, left: number, top: number): Template {
+  const rowStep = width * step;
   const values = new Float32Array(PATCH_AREA);
   const gradientsX = new Float32Array(PATCH_AREA);
   const gradientsY = new Float32Array(PATCH_AREA);
   let [tensorXX, tensorXY, tensorYY] = [0, 0, 0];
   for (let row = 0, index = 0; row < PATCH_SIDE_PX; row++) {
-    let offset = (top + row) * width + left;
-    for (let column = 0; column < PATCH_SIDE_PX; column++, offset++, index++) {
-      const gradientX = (data[offset + 1] - data[offset - 1]) / 2;
-      const gradientY = (data[offset + width] - data[offset - width]) / 2;
+    let offset = (top + row) * rowStep + left * step;
+    for (let column = 0; column < PATCH_SIDE_PX; column++, offset += step, index++) {
+      const gradientX = (data[offset + step] - data[offset - step]) / 2;
+      const gradientY = (data[offset + rowStep] - data[offset - rowStep]) / 2;
       values[index] = data[offset];
       gradientsX[index] = gradientX;
       gradientsY[index] = gradientY;
@@ -109,20 +109,22 @@ export function getPatchContrast([{ tensorXX, tensorYY }]: Patch): number {
 
 /** Writes the bilinear samples at (`x`, `y`) minus `values` to `residuals`; returns their mean. */
 function computeResiduals(
-  { data, width }: Plane,
+  { data, width, step }: Plane,
   { x, y }: Point,
   values: Float32Array,
   residuals: Float32Array,
 ): number {
   const [left, top] = [Math.floor(x), Math.floor(y)];
   const [fractionX, fractionY] = [x - left, y - top];
+  const rowStep = width * step;
   let sum = 0;
   for (let row = 0, index = 0; row < PATCH_SIDE_PX; row++) {
-    let offset = (top + row) * width + left;
-    let previous = data[offset] + fractionY * (data[offset + width] - data[offset]);
+    let offset = (top + row) * rowStep + left * step;
+    let previous = data[offset] + fractionY * (data[offset + rowStep] - data[offset]);
     for (let column = 0; column < PATCH_SIDE_PX; column++, index++) {
-      const upper = data[++offset];
-      const next = upper + fractionY * (data[offset + width] - upper);
+      offset += step;
+      const upper = data[offset];
+      const next = upper + fractionY * (data[offset + rowStep] - upper);
       sum += residuals[index] = previous + fractionX * (next - previous) - values[index];
       previous = next;
     }

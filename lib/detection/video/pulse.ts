@@ -2,7 +2,7 @@
  * rppgHeartbeat, by the plane-orthogonal-to-skin method (Wang et al., 2017). Blood changes the
  * colour of the whole face periodically; a generator changes it too, but without a period.
  */
-import type { FaceObservation } from './faceObservation';
+import { computeGoertzelPower } from '../goertzel';
 import {
   clamp,
   computeCorrelation,
@@ -12,6 +12,7 @@ import {
   computeSum,
   subtractMean,
 } from '../statistics';
+import type { FaceObservation } from './faceObservation';
 
 const GRID_RATE_HZ = 20;
 /** 1.6 s, which holds one cardiac cycle at the lowest rate. */
@@ -91,24 +92,14 @@ function extractWaveform(observations: SkinObservation[], patchIndex: number): n
   return waveform;
 }
 
-/** Returns the power at each whole bpm from `MIN_BPM` to `MAX_BPM`, by Goertzel's recurrence. */
+/** Returns the power at each whole bpm from `MIN_BPM` to `MAX_BPM`. */
 function computeSpectrum(waveform: number[]): number[] {
   const tapered = subtractMean(waveform).map(
     (value, index) => value * Math.sin((Math.PI * (index + 0.5)) / waveform.length),
   );
-  const spectrum: number[] = [];
-  for (let bpm = MIN_BPM; bpm <= MAX_BPM; bpm++) {
-    const coefficient = 2 * Math.cos((2 * Math.PI * bpm) / 60 / GRID_RATE_HZ);
-    let last = 0;
-    let beforeLast = 0;
-    for (let index = 0; index < tapered.length; index++) {
-      const current = tapered[index] + coefficient * last - beforeLast;
-      beforeLast = last;
-      last = current;
-    }
-    spectrum.push(last * last + beforeLast * beforeLast - coefficient * last * beforeLast);
-  }
-  return spectrum;
+  return Array.from({ length: MAX_BPM - MIN_BPM + 1 }, (_, index) =>
+    computeGoertzelPower(tapered, (MIN_BPM + index) / 60 / GRID_RATE_HZ),
+  );
 }
 
 function findPeakIndex(spectrum: number[]): number {

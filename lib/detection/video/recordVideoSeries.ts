@@ -12,6 +12,8 @@ const COMPARISON_STRIDE_BYTES = 4 * 13;
 /** Optical flow is the costliest step, so it uses the first three of every five new frames. */
 const FLOW_FRAME_COUNT = 3;
 const FLOW_CYCLE_LENGTH = 5;
+/** 8 s of samples. On a slow phone the capture lasts longer, and more would slow it further. */
+export const MAX_SAMPLE_COUNT = 160;
 
 /** The measurements that remain of a video once its samples are gone. */
 export interface VideoSeries {
@@ -39,7 +41,7 @@ function hasSameGreen({ data: first }: Pixels, { data: second }: Pixels): boolea
   return true;
 }
 
-/** Consumes the samples as they arrive, and holds the pixels of at most three at a time. */
+/** Consumes the samples as they arrive, and holds the pixels of at most four at a time. */
 export async function recordVideoSeries(
   faceModels: FaceModels,
   video: VideoInput,
@@ -51,9 +53,15 @@ export async function recordVideoSeries(
   const pyramids: Pyramid[] = [];
   let cycleIndex = 0;
 
+  async function addToFlow(pixels: Pixels): Promise<void> {
+    if (cycleIndex < FLOW_FRAME_COUNT) pyramids[cycleIndex] = buildPyramid(pixels);
+    if (cycleIndex === FLOW_FRAME_COUNT - 1) series.textures.push(followTextures(pyramids));
+  }
+
   tracker.startSampling();
   for await (const sample of video.sampler.samples) {
     throwIfAborted(abortSignal);
+    if (series.sampleCount === MAX_SAMPLE_COUNT) break;
     series.sampleCount++;
     if (previous && isSameRectangle(previous.region, sample.region)) {
       if (hasSameGreen(previous.pixels, sample.pixels)) {
@@ -67,13 +75,9 @@ export async function recordVideoSeries(
     }
     previous = sample;
 
-    // The model run between the pyramid and the flow keeps each synchronous stretch short.
-    if (cycleIndex < FLOW_FRAME_COUNT) pyramids[cycleIndex] = buildPyramid(sample.pixels);
-    const face = await tracker.trackFace(sample);
+    // The face model runs on native threads, so the optical flow runs meanwhile.
+    const [face] = await Promise.all([tracker.trackFace(sample), addToFlow(sample.pixels)]);
     if (face) series.faces.push(observeFace(sample, face.landmarks));
-    if (cycleIndex === FLOW_FRAME_COUNT - 1) {
-      series.textures.push(followTextures(pyramids));
-    }
     onSample?.(series.sampleCount - 1, face !== null);
   }
   throwIfAborted(abortSignal);

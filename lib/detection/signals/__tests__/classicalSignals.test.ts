@@ -5,8 +5,13 @@ import { createPhoto } from '@/test/support/createPhoto';
 import { CONTENT_SIDE, TILE_SIDE } from '../../cropViews';
 import { CLASSICAL_SIGNAL_KEYS } from '../../signalScore';
 import { FEATURE_EXTRACTORS } from '../classicalSignals';
+import { measureColorStatistics } from '../colorStatistics';
+import { measureCompressionConsistency } from '../compressionConsistency';
 import { createCropPlanes } from '../cropPlanes';
 import { computeHeadLogit } from '../fittedHead';
+import { measureFrequencySpectrum } from '../frequencySpectrum';
+import { measureLightingEdgeConsistency } from '../lightingEdgeConsistency';
+import { measureNoiseResidual } from '../noiseResidual';
 
 type Shader = (x: number, y: number) => number | number[];
 
@@ -42,8 +47,8 @@ const EXTREME_IMAGES: Record<string, Shader> = {
 };
 
 describe.each(CLASSICAL_SIGNAL_KEYS)('%s', (key) => {
-  test.each(Object.keys(EXTREME_IMAGES))('has finite features on a %s image', (name) => {
-    const features = FEATURE_EXTRACTORS[key](createPlanes(EXTREME_IMAGES[name]));
+  test.each(Object.keys(EXTREME_IMAGES))('has finite features on a %s image', async (name) => {
+    const features = await FEATURE_EXTRACTORS[key](createPlanes(EXTREME_IMAGES[name]));
 
     expect(features.filter((value) => !Number.isFinite(value))).toEqual([]);
   });
@@ -52,9 +57,9 @@ describe.each(CLASSICAL_SIGNAL_KEYS)('%s', (key) => {
 test('frequencySpectrum finds the peak of a period-2 upsampling pattern', async () => {
   const photo = await createPhotoShader(100);
   const patterned: Shader = (x, y) => (photo(x, y) as number) + 6 * ((x + y) % 2);
-  const [plain, withPattern] = [photo, patterned]
-    .map(createPlanes)
-    .map(FEATURE_EXTRACTORS.frequencySpectrum);
+  const [plain, withPattern] = await Promise.all(
+    [photo, patterned].map((shader) => measureFrequencySpectrum(createPlanes(shader))),
+  );
 
   const largestIncrease = Math.max(...withPattern.map((value, index) => value - plain[index]));
 
@@ -64,7 +69,7 @@ test('frequencySpectrum finds the peak of a period-2 upsampling pattern', async 
 test('noiseResidual measures the grain amplitude, ignoring a smooth ramp', () => {
   const grainyRamp: Shader = (x, y) => 20 + x + 2 * ((x + y) % 2);
 
-  const upperPercentile = FEATURE_EXTRACTORS.noiseResidual(createPlanes(grainyRamp)).at(-1);
+  const upperPercentile = measureNoiseResidual(createPlanes(grainyRamp)).at(-1);
 
   expect(upperPercentile).toBeCloseTo(Math.log(1 + 8));
 });
@@ -72,7 +77,7 @@ test('noiseResidual measures the grain amplitude, ignoring a smooth ramp', () =>
 test('compressionConsistency finds the strongest steps on the JPEG block boundary', async () => {
   const planes = createPlanes(await createPhotoShader(10));
 
-  const gridContrast = FEATURE_EXTRACTORS.compressionConsistency(planes).slice(-8);
+  const gridContrast = measureCompressionConsistency(planes).slice(-8);
 
   expect(gridContrast.indexOf(Math.max(...gridContrast))).toBe(0);
 });
@@ -81,9 +86,7 @@ test('colorStatistics separates two palettes of equal luma', () => {
   const [grey, orange] = [createPlanes(() => 128), createPlanes(() => [200, 110, 32])];
 
   expect(orange.content.luma).toEqual(grey.content.luma);
-  expect(FEATURE_EXTRACTORS.colorStatistics(orange)).not.toEqual(
-    FEATURE_EXTRACTORS.colorStatistics(grey),
-  );
+  expect(measureColorStatistics(orange)).not.toEqual(measureColorStatistics(grey));
 });
 
 test('lightingEdgeConsistency gives the same features for an edge and its transpose', () => {
@@ -92,8 +95,8 @@ test('lightingEdgeConsistency gives the same features for an edge and its transp
     createPlanes((_, y) => (y > 30 ? 200 : 40)),
   ];
 
-  expect(FEATURE_EXTRACTORS.lightingEdgeConsistency(vertical)).toEqual(
-    FEATURE_EXTRACTORS.lightingEdgeConsistency(horizontal),
+  expect(measureLightingEdgeConsistency(vertical)).toEqual(
+    measureLightingEdgeConsistency(horizontal),
   );
 });
 

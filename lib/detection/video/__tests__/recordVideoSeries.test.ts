@@ -9,7 +9,7 @@ import { loadFaceModels, type FaceModels } from '../../face/faceModels';
 import { getBounds, type Rectangle, type Size } from '../../image';
 import { countBlinks } from '../blinks';
 import { estimatePulse } from '../pulse';
-import { recordVideoSeries } from '../recordVideoSeries';
+import { MAX_SAMPLE_COUNT, recordVideoSeries } from '../recordVideoSeries';
 
 const contentRegion = getBounds(FACE_VIDEO_SIZE);
 /** As on the phone, a region change takes effect some samples after the request. */
@@ -63,6 +63,15 @@ describe('recordVideoSeries', () => {
 
     expect(Math.abs(estimatePulse(faces).bpm - script.bpm)).toBeLessThanOrEqual(5);
     expect(countBlinks(faces)).toBe(script.blinkStartsMs.length);
+  });
+
+  it('stops at MAX_SAMPLE_COUNT when the capture lasts longer', async () => {
+    const whiteScreen = hideBetween(await createFaceVideo(), 0, Infinity);
+    const { video } = playVideo(whiteScreen, 20_000);
+
+    const { sampleCount } = await recordVideoSeries(models, video);
+
+    expect(sampleCount).toBe(MAX_SAMPLE_COUNT);
   });
 
   it('follows a face inside the content with one detector run', async () => {
