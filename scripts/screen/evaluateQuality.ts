@@ -1,20 +1,22 @@
-// Measures how often each quality flag is raised for the images of a labels CSV, as stored and after
-// known degradations.
 import { readFile } from 'node:fs/promises';
-import { parseArgs } from 'node:util';
 
+import { program } from 'commander';
 import sharp from 'sharp';
 
 import { getBounds, getShortSide, type ImageSource } from '@/lib/detection/image';
 import { measureQuality } from '@/lib/detection/quality/measureQuality';
 import { MIN_SHORT_SIDE_PX } from '@/lib/detection/quality/upscaling';
 import { limitPerSource, readLabels } from '@/scripts/evaluation/labels';
+import {
+  exitWithError,
+  parsePositiveInteger,
+  resolveArgumentPath,
+} from '@/scripts/node/commandLine';
 import { sharpDecoder } from '@/scripts/node/sharpImage';
 
 import { RateTable } from './RateTable';
 import { PHONE_SCREEN } from './ScreenCanvas';
 
-const USAGE = 'usage: npm run evaluate:quality -- LABELS.csv [--per-source 10]';
 /** Each copy's largest short side in pixels, and its JPEG quality. */
 const COPIES = [
   [512, 75],
@@ -36,16 +38,10 @@ async function measureImage(name: string, image: ImageSource, rates: RateTable):
   }
 }
 
-async function runEvaluation(): Promise<void> {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: { 'per-source': { type: 'string', default: '10' } },
-  });
-  const imagesPerSource = Number(values['per-source']);
-  if (positionals.length !== 1 || !Number.isInteger(imagesPerSource)) throw new Error(USAGE);
-
+async function evaluateQuality(csvPath: string, options: { perSource: number }): Promise<void> {
+  const files = limitPerSource(readLabels(resolveArgumentPath(csvPath)), options.perSource);
   const rates = new RateTable();
-  for (const { path } of limitPerSource(readLabels(positionals[0]), imagesPerSource)) {
+  for (const { path } of files) {
     const bytes = await readFile(path);
     const original = await sharpDecoder.decode(bytes);
     if (getShortSide(original) < MIN_SHORT_SIDE_PX) continue;
@@ -61,7 +57,12 @@ async function runEvaluation(): Promise<void> {
   console.log(rates.formatRows());
 }
 
-runEvaluation().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+program
+  .name('npm run -s evaluate:quality --')
+  .description('Prints how often each quality flag is raised, as stored and after degradations.')
+  .argument('<labels.csv>', 'labels of the images')
+  .option('--per-source <count>', 'image limit of each source', parsePositiveInteger, 10)
+  .showHelpAfterError()
+  .action(evaluateQuality)
+  .parseAsync()
+  .catch(exitWithError);

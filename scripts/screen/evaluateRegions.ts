@@ -1,8 +1,7 @@
-// Measures region finding on generated screens that show the images of a labels CSV, and on those
-// images alone.
 import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
+
+import { program } from 'commander';
 
 import { getBounds, type Rectangle } from '@/lib/detection/image';
 import { findContentRegion } from '@/lib/detection/region/findContentRegion';
@@ -13,6 +12,11 @@ import {
   getIntersectionOverUnion,
 } from '@/lib/detection/region/rectangles';
 import { limitPerSource, readLabels } from '@/scripts/evaluation/labels';
+import {
+  exitWithError,
+  parsePositiveInteger,
+  resolveArgumentPath,
+} from '@/scripts/node/commandLine';
 import { openPixels, sharpDecoder, SharpImage } from '@/scripts/node/sharpImage';
 
 import {
@@ -24,11 +28,15 @@ import {
 } from './generateLayout';
 import { RateTable } from './RateTable';
 
-const USAGE =
-  'usage: npm run evaluate:regions -- LABELS.csv [--layouts 240] [--first-seed 10000] ' +
-  '[--per-source 30] [--failures DIRECTORY]';
 const SCREENSHOT_KINDS = ['feed', 'chat', 'grid', 'watchPage'];
 const SCREENSHOT_JPEG_QUALITY = 85;
+
+interface Options {
+  layouts: number;
+  firstSeed: number;
+  perSource: number;
+  failures?: string;
+}
 
 async function saveFailure(
   filePath: string,
@@ -93,34 +101,35 @@ async function measureImage(filePath: string, rates: RateTable): Promise<void> {
   if (iou < MIN_CORRECT_IOU) console.error(`${content.kind}, IoU ${iou.toFixed(2)}: ${filePath}`);
 }
 
-async function runEvaluation(): Promise<void> {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: {
-      layouts: { type: 'string', default: '240' },
-      'first-seed': { type: 'string', default: '10000' },
-      'per-source': { type: 'string', default: '30' },
-      failures: { type: 'string' },
-    },
-  });
-  const counts = [values.layouts, values['first-seed'], values['per-source']].map(Number);
-  if (positionals.length !== 1 || !counts.every(Number.isInteger)) throw new Error(USAGE);
-  const [layoutCount, firstSeed, imagesPerSource] = counts;
-  const files = readLabels(positionals[0]);
+async function evaluateRegions(
+  csvPath: string,
+  { layouts: layoutCount, firstSeed, perSource, failures }: Options,
+): Promise<void> {
+  const files = readLabels(resolveArgumentPath(csvPath));
   const rates = new RateTable();
 
   for (let seed = firstSeed; seed < firstSeed + layoutCount; seed++) {
     const layout = await generateLayout(seed, (random) => readFile(random.drawItem(files).path));
     const region = await measureLayout(layout, rates);
-    if (values.failures && getBestIou(layout, region) < MIN_CORRECT_IOU) {
-      await saveFailure(path.join(values.failures, `${seed}.jpg`), layout, region);
+    if (failures && getBestIou(layout, region) < MIN_CORRECT_IOU) {
+      await saveFailure(path.join(resolveArgumentPath(failures), `${seed}.jpg`), layout, region);
     }
   }
-  for (const file of limitPerSource(files, imagesPerSource)) await measureImage(file.path, rates);
+  for (const file of limitPerSource(files, perSource)) await measureImage(file.path, rates);
   console.log(rates.formatRows());
 }
 
-runEvaluation().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+program
+  .name('npm run -s evaluate:regions --')
+  .description(
+    'Measures region finding on generated screens of the images, and on the images alone.',
+  )
+  .argument('<labels.csv>', 'labels of the images')
+  .option('--layouts <count>', 'number of generated screens', parsePositiveInteger, 240)
+  .option('--first-seed <seed>', 'seed of the first screen', parsePositiveInteger, 10_000)
+  .option('--per-source <count>', 'plain-image limit of each source', parsePositiveInteger, 30)
+  .option('--failures <directory>', 'save each wrong screen here, with both regions outlined')
+  .showHelpAfterError()
+  .action(evaluateRegions)
+  .parseAsync()
+  .catch(exitWithError);
