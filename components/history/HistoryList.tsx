@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,7 @@ import { colors, spacing } from '@/components/ui/theme';
 import { useCurrentDate } from '@/components/useCurrentDate';
 import { groupEntriesByDay } from '@/lib/presentation/historySections';
 
-import { HistoryRow } from './HistoryRow';
+import { HistoryRow, type SwipeableRef } from './HistoryRow';
 
 export function HistoryList(): ReactElement {
   const { history } = useServices();
@@ -28,6 +28,11 @@ export function HistoryList(): ReactElement {
     async (recordId: string) => reportOutcome(await history.deleteRecord(recordId)),
     [history, reportOutcome],
   );
+  const swipedRow = useRef<SwipeableRef>(null);
+  const closePreviousRow = useCallback((row: SwipeableRef) => {
+    if (swipedRow.current !== row) swipedRow.current?.current?.close();
+    swipedRow.current = row;
+  }, []);
 
   return (
     <SectionList
@@ -49,6 +54,7 @@ export function HistoryList(): ReactElement {
           isLast={index === section.data.length - 1}
           onOpen={openRecord}
           onDelete={deleteRecord}
+          onSwipe={closePreviousRow}
         />
       )}
       ListFooterComponent={

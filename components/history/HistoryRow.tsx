@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -39,12 +39,16 @@ function describeEntry({ record, createdAt }: HistoryEntry): ListRowProps {
   };
 }
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface HistoryRowProps {
   entry: HistoryEntry;
   isFirst: boolean;
   isLast: boolean;
   onOpen(recordId: string): void;
   onDelete(recordId: string): void;
+  /** Called when the row starts to reveal its Delete button. */
+  onSwipe(swipeable: SwipeableRef): void;
 }
 
 export const HistoryRow = memo(function HistoryRow({
@@ -53,10 +57,16 @@ export const HistoryRow = memo(function HistoryRow({
   isLast,
   onOpen,
   onDelete,
+  onSwipe,
 }: HistoryRowProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const isTextLarge = useIsTextLarge();
+
+  function handleSwipe(): void {
+    setIsSwiped(true);
+    onSwipe(swipeable);
+  }
 
   function handlePress(): void {
     // Swipeable closes an open row itself when it is tapped.
@@ -86,8 +96,8 @@ export const HistoryRow = memo(function HistoryRow({
         testID={`history-row-${entry.id}`}
         overshootRight={false}
         renderRightActions={renderDeleteButton}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableWillOpen={() => setIsSwiped(true)}
+        onSwipeableOpenStartDrag={handleSwipe}
+        onSwipeableWillOpen={handleSwipe}
         onSwipeableClose={() => setIsSwiped(false)}
         childrenContainerStyle={styles.content}
       >

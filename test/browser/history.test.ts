@@ -13,7 +13,7 @@ async function openHomeWithRecords(recordCount: number): Promise<PreviewPage> {
 async function turnLockOn(preview: PreviewPage): Promise<void> {
   await preview.openTab('Settings');
   await preview.phone.getByRole('switch', { name: 'Biometric lock' }).click();
-  await preview.pressButton('Turn on');
+  await preview.pressSheetButton('Turn on');
   await preview.pressButton('Authenticate');
   await preview.phone.getByRole('switch', { name: 'Biometric lock', checked: true }).waitFor();
 }
@@ -63,7 +63,7 @@ test('check 10: a swipe deletes one of three entries, and Clear all deletes the 
   await preview.historyRows.nth(2).waitFor({ state: 'detached' });
   expect(await preview.historyRows.count()).toBe(2);
   await preview.pressButton('Clear all');
-  await preview.pressButton('Delete all');
+  await preview.pressSheetButton('Delete all');
 
   await preview.getText('No history').waitFor();
 });
@@ -73,14 +73,34 @@ test('check 12: a force-quit discards the thumbnail and keeps the entries', asyn
   const thumbnails = preview.phone.locator('img[src^="blob:"]');
   await thumbnails.first().waitFor();
 
-  await Promise.all([
-    preview.page.waitForEvent('framenavigated'),
-    preview.pressPanelButton('Force-quit'),
-  ]);
+  await preview.forceQuit();
 
   await preview.getButton(/^Last scan/).waitFor();
   expect(await thumbnails.count()).toBe(0);
   await preview.openTab('History');
   await preview.historyRows.nth(1).waitFor();
   expect(await preview.historyRows.count()).toBe(2);
+});
+
+test('decrypts every entry of a page that is read in one query', async () => {
+  const preview = await openHomeWithRecords(4);
+
+  await preview.forceQuit();
+  await preview.openTab('History');
+
+  await preview.historyRows.first().waitFor();
+  expect(await preview.historyRows.count()).toBe(4);
+});
+
+test('swiping a row closes the row that was open', async () => {
+  const preview = await openHomeWithRecords(2);
+  await preview.openTab('History');
+  await preview.dragElement(preview.historyRows.first(), { x: 40 });
+  await preview.getButton('Delete').waitFor();
+
+  await preview.dragElement(preview.historyRows.last(), { x: 40 });
+
+  const rows = preview.phone.getByTestId(/^history-row-/).locator('..');
+  await rows.first().getByRole('button', { name: 'Delete' }).waitFor({ state: 'detached' });
+  await rows.last().getByRole('button', { name: 'Delete' }).waitFor();
 });

@@ -33,6 +33,25 @@ export class PreviewPage {
     return this.getButton(name).click();
   }
 
+  /**
+   * A sheet rests below the screen for its first frames, which Playwright takes for stable, so a
+   * plain click can press and release while the button moves.
+   */
+  async pressSheetButton(name: Name): Promise<void> {
+    await this.phone
+      .getByRole('dialog')
+      .and(this.phone.locator('[style*="translateY(0px)"]'))
+      .waitFor();
+    await this.pressButton(name);
+  }
+
+  async forceQuit(): Promise<void> {
+    await Promise.all([
+      this.page.waitForEvent('framenavigated'),
+      this.pressPanelButton('Force-quit'),
+    ]);
+  }
+
   pressPanelButton(name: string, groupName?: string): Promise<void> {
     const scope = groupName ? this.page.getByRole('region', { name: groupName }) : this.page;
     return scope.getByRole('button', { name, exact: true }).click();
