@@ -22,6 +22,12 @@ test('shows a stored result read-only, with area scores and no image', async () 
   expect(screen.queryByRole('button', { name: 'Scan again' })).toBeNull();
 });
 
+test('shows the date of a stored result', async () => {
+  await openStoredResult({ verdict: 'LEANS_AI' });
+
+  expect(screen.getByText(/^(Today|Yesterday), /)).toBeOnTheScreen();
+});
+
 test('shows no score for unscannable content', async () => {
   await openStoredResult({ verdict: 'UNSCANNABLE', source: 'screen' });
 

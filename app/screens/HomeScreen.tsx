@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DepthControl } from '@/components/home/DepthControl';
 import { LastScan } from '@/components/home/LastScan';
@@ -10,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { TabHeader } from '@/components/ui/Header';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
-import { spacing } from '@/components/ui/theme';
 import { useChooseImage } from '@/components/useChooseImage';
 
 export function HomeScreen(): ReactElement {
@@ -20,21 +18,15 @@ export function HomeScreen(): ReactElement {
       <Pill icon="cloud-offline-outline" text="Offline" />
     </TabHeader>
   );
+  const footer = <Button label="Choose an image" icon="image-outline" onPress={chooseImage} />;
   return (
-    <Screen isTab header={header}>
+    <Screen isTab header={header} footer={footer}>
       <OverlayBanner />
       <LastScan />
       <Card>
         <OverlaySwitch />
       </Card>
       <DepthControl />
-      <View style={styles.action}>
-        <Button label="Choose an image" icon="image-outline" onPress={chooseImage} />
-      </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { marginTop: spacing.sm },
-});

@@ -7,6 +7,7 @@ import type { RouteProps } from '@/components/routes';
 import { useServices } from '@/components/ServicesContext';
 import { StackHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { formatDayAndTime } from '@/lib/presentation/dateText';
 import type { LastItem } from '@/lib/scan/scanState';
 
 /** The result behind Home's card, with its thumbnail. */
@@ -32,8 +33,13 @@ function PastResult({ item }: { item: LastItem | null }): ReactElement {
     if (!isAvailable) navigation.dispatch(StackActions.popToTop());
   }, [isAvailable, navigation]);
 
+  const date = item ? formatDayAndTime(item.record.createdAt, new Date()) : undefined;
   return (
-    <Screen header={<StackHeader title="Result" exitKind="back" onExit={navigation.goBack} />}>
+    <Screen
+      header={
+        <StackHeader title="Result" subtitle={date} exitKind="back" onExit={navigation.goBack} />
+      }
+    >
       {item && <ResultDetails {...item} />}
     </Screen>
   );

@@ -17,7 +17,7 @@ export function DepthControl(): ReactElement {
   const depth = useSetting('defaultDepth');
   const updateSettings = useUpdateSettings();
   return (
-    <Section title="Scan depth" caption={DEPTH_PURPOSES[depth]}>
+    <Section title="Scan depth" hint="for the floating eye" caption={DEPTH_PURPOSES[depth]}>
       <SegmentedControl
         label="Scan depth"
         options={OPTIONS}

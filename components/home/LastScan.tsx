@@ -8,25 +8,42 @@ import { Card } from '@/components/ui/Card';
 import { IconHalo } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/components/ui/theme';
+import type { HistoryState } from '@/lib/history/HistoryController';
 import { HISTORY_UNAVAILABLE_TEXT } from '@/lib/presentation/scanText';
 
 import { LastScanCard } from './LastScanCard';
 
-const NEXT_STEP = 'tap the eye or share an image';
+const PLACEHOLDERS = {
+  empty: { icon: 'eye-outline', text: 'No scans yet — tap the eye or share an image' },
+  locked: {
+    icon: 'lock-closed-outline',
+    text: 'History is locked. To scan, tap the eye or share an image.',
+  },
+  unavailable: { icon: 'eye-outline', text: `${HISTORY_UNAVAILABLE_TEXT} — you can still scan` },
+} as const;
+
+function getPlaceholderKind(
+  { status, entries }: HistoryState,
+  isLockEnabled: boolean,
+): keyof typeof PLACEHOLDERS {
+  if (status === 'ready' && entries.length === 0) return 'empty';
+  const canUnlock = isLockEnabled && status !== 'unavailable' && status !== 'keyLost';
+  return canUnlock ? 'locked' : 'unavailable';
+}
 
 /** With the lock on, Home shows only a result that was scanned since the app started. */
 export function LastScan(): ReactElement {
   const { scan, history } = useServices();
   const navigation = useNavigation();
   const lastItem = useStore(scan.store, (state) => state.lastItem);
-  const { status, entries } = useStore(history.store);
+  const historyState = useStore(history.store);
   const isLockEnabled = useSetting('biometricLock');
 
   if (lastItem) {
     const openResult = (): void => navigation.navigate('LastResult');
     return <LastScanCard key={lastItem.record.id} {...lastItem} onPress={openResult} />;
   }
-  if (status === 'loading') {
+  if (historyState.status === 'loading') {
     return (
       <Card style={styles.placeholder}>
         <ActivityIndicator aria-label="Loading the last scan" color={colors.mutedText} />
@@ -34,20 +51,18 @@ export function LastScan(): ReactElement {
     );
   }
 
-  const record = entries.find((entry) => entry.record)?.record;
+  const record = historyState.entries.find((entry) => entry.record)?.record;
   if (record && !isLockEnabled) {
     const openResult = (): void => navigation.navigate('StoredResult', { recordId: record.id });
     return <LastScanCard record={record} thumbnail={null} onPress={openResult} />;
   }
 
-  const isEmpty = status === 'ready' && entries.length === 0;
-  const isLocked = !isEmpty && isLockEnabled && status !== 'unavailable' && status !== 'keyLost';
-  const absenceReason = isLocked ? 'History is locked' : HISTORY_UNAVAILABLE_TEXT;
+  const { icon, text } = PLACEHOLDERS[getPlaceholderKind(historyState, isLockEnabled)];
   return (
     <Card style={styles.placeholder}>
-      <IconHalo name={isLocked ? 'lock-closed-outline' : 'eye-outline'} />
+      <IconHalo name={icon} />
       <Text color={colors.secondaryText} isCentered style={styles.message}>
-        {isEmpty ? 'No scans yet' : absenceReason} — {NEXT_STEP}
+        {text}
       </Text>
     </Card>
   );

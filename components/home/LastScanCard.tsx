@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ThumbnailImage } from '@/components/result/ThumbnailImage';
 import { VerdictHeadline } from '@/components/result/VerdictHeadline';
@@ -13,12 +13,18 @@ import { formatAge } from '@/lib/presentation/dateText';
 import { describeVerdict } from '@/lib/presentation/verdictText';
 import type { LastItem } from '@/lib/scan/scanState';
 
+/** The strip shows the upper part of a tall picture, where a portrait has its face. */
+const THUMBNAIL_POSITION = { top: '20%', left: '50%' } as const;
+/** On a small phone, this leaves the top of the next card in view. */
+const THUMBNAIL_FRACTION_OF_WINDOW_HEIGHT = 0.17;
+
 interface LastScanCardProps extends LastItem {
   onPress(): void;
 }
 
 export function LastScanCard({ record, thumbnail, onPress }: LastScanCardProps): ReactElement {
   const age = formatAge(record.createdAt, useCurrentDate());
+  const thumbnailHeight = useWindowDimensions().height * THUMBNAIL_FRACTION_OF_WINDOW_HEIGHT;
   return (
     <Pressable
       role="button"
@@ -28,7 +34,15 @@ export function LastScanCard({ record, thumbnail, onPress }: LastScanCardProps):
     >
       <VerdictSurface
         verdict={record.verdict}
-        cover={thumbnail && <ThumbnailImage thumbnail={thumbnail} style={styles.thumbnail} />}
+        cover={
+          thumbnail && (
+            <ThumbnailImage
+              thumbnail={thumbnail}
+              contentPosition={THUMBNAIL_POSITION}
+              style={{ width: '100%', height: thumbnailHeight }}
+            />
+          )
+        }
       >
         <View importantForAccessibility="no-hide-descendants" style={styles.summary}>
           <View style={styles.captionLine}>
@@ -52,7 +66,6 @@ export function LastScanCard({ record, thumbnail, onPress }: LastScanCardProps):
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.75 },
-  thumbnail: { width: '100%', aspectRatio: 2.8 },
   summary: { gap: 2 },
   captionLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

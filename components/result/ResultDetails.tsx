@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/components/ui/theme';
 import { getVerdictMeasurement } from '@/lib/presentation/accuracy';
 import { summariseVerdictReliability } from '@/lib/presentation/accuracyText';
-import { formatDayAndTime } from '@/lib/presentation/dateText';
 import {
   contradictsProvenance,
   describeScan,
@@ -16,6 +15,7 @@ import {
   isDeepScanWithoutMotion,
 } from '@/lib/presentation/resultText';
 import { shippedEvaluation } from '@/lib/presentation/shippedEvaluation';
+import { NO_MOTION_TEXT } from '@/lib/presentation/signalText';
 import type { LastItem } from '@/lib/scan/scanState';
 
 import { AreaScores } from './AreaScores';
@@ -35,11 +35,7 @@ export function ResultDetails({ record, thumbnail }: LastItem): ReactElement {
       {!showsProvenanceFirst && <ProvenanceCard provenance={record.provenance} />}
       {qualityWarning && <Banner text={qualityWarning} />}
       {isDeepScanWithoutMotion(record) && (
-        <Banner
-          icon="pause-circle"
-          color={colors.accent}
-          text="Nothing moved during this scan. If the video was paused, play it and scan again."
-        />
+        <Banner icon="pause-circle" color={colors.accent} text={NO_MOTION_TEXT} />
       )}
       {record.verdict === 'UNSCANNABLE' ? (
         <UnscannableHelp />
@@ -47,7 +43,7 @@ export function ResultDetails({ record, thumbnail }: LastItem): ReactElement {
         <Evidence record={record} thumbnail={thumbnail} />
       )}
       <Text variant="caption" color={colors.mutedText} isCentered>
-        {formatDayAndTime(record.createdAt, new Date())} · {describeScan(record)}
+        {describeScan(record)}
       </Text>
     </>
   );

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { selectStyles } from './selectStyles';
 import { Text } from './Text';
-import { MIN_TOUCH_TARGET, radius, spacing, translucentColors } from './theme';
+import { colors, MIN_TOUCH_TARGET, radius, spacing, translucentColors } from './theme';
 
 /** The large title of a tab. `children` sit opposite it. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
@@ -25,12 +25,13 @@ const EXIT_CONTROLS = {
 
 interface StackHeaderProps {
   title: string;
+  subtitle?: string;
   exitKind: keyof typeof EXIT_CONTROLS;
   onExit(): void;
 }
 
 /** The centred title of a screen above the tabs. */
-export function StackHeader({ title, exitKind, onExit }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, subtitle, exitKind, onExit }: StackHeaderProps): ReactElement {
   const { icon, label } = EXIT_CONTROLS[exitKind];
   return (
     <View style={styles.stackHeader}>
@@ -42,9 +43,16 @@ export function StackHeader({ title, exitKind, onExit }: StackHeaderProps): Reac
       >
         <Icon name={icon} size={24} />
       </Pressable>
-      <Text role="heading" variant="heading" isCentered style={styles.stackTitle}>
-        {title}
-      </Text>
+      <View style={styles.stackTitle}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="footnote" color={colors.mutedText} isCentered>
+            {subtitle}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -9,8 +9,8 @@ import { colors, radius, spacing } from './theme';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 const TOAST_DURATION_MS = 4000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET_DP = 96;
+/** Clears Home's footer, which stands on the tab bar. */
+const BOTTOM_OFFSET_DP = 144;
 
 type ShowToast = (text: string) => void;
 

@@ -69,7 +69,7 @@ export const SCENARIOS: Record<string, Scenario> = {
 
   home: { settings: { overlayEnabled: true }, lastItem: HISTORY[0] },
   'home-long-verdict': { lastItem: { verdict: 'LEANS_ORGANIC' } },
-  'home-from-history': { history: HISTORY.slice(2), steps: [{ scrollTo: 'Choose an image' }] },
+  'home-from-history': { history: HISTORY.slice(2), steps: [{ scrollTo: 'Scan depth' }] },
   'home-empty-overlay-denied': { permission: 'denied' },
   'home-overlay-unsupported': { permission: 'unsupported' },
   'home-locked': { history: HISTORY, isLocked: true },

@@ -1,3 +1,4 @@
+import { CROP_COUNT } from '@/lib/detection/crops';
 import type { Provenance, ScanRecord, ScanSource } from '@/lib/scan/scanRecord';
 
 import { pointsToAi } from './verdictText';
@@ -52,8 +53,8 @@ export function suggestNextStep(record: ScanRecord): string {
     : 'For a video, try DEEP. For a picture, find the original file and share it to Askance.';
 }
 
-/** For example "16 frames · STANDARD · 4.2 s". */
+/** For example "Screen · 16 frames · STANDARD · 4.2 s". The depth has no effect on a shared image. */
 export function describeScan({ source, depth, framesAnalysed, durationMs }: ScanRecord): string {
-  const input = source === 'image' ? SOURCE_LABELS.image : `${framesAnalysed} frames`;
-  return `${input} · ${depth} · ${(durationMs / 1000).toFixed(1)} s`;
+  const input = source === 'image' ? `${CROP_COUNT} crops` : `${framesAnalysed} frames · ${depth}`;
+  return `${SOURCE_LABELS[source]} · ${input} · ${(durationMs / 1000).toFixed(1)} s`;
 }

@@ -50,6 +50,9 @@ export const SIGNAL_DESCRIPTIONS: Record<SignalKey, string> = {
     'How often the eyes close. Some fake faces blink oddly, but a real person can also go 8 seconds without a blink.',
 };
 
+export const NO_MOTION_TEXT =
+  'Nothing moved during the scan. If the video was paused, play it and scan again.';
+
 const NOT_APPLICABLE_TEXTS: Record<NotApplicableReason, { tag: string; detail: string }> = {
   stillImage: {
     tag: 'video only',
@@ -63,10 +66,7 @@ const NOT_APPLICABLE_TEXTS: Record<NotApplicableReason, { tag: string; detail: s
     tag: 'no face',
     detail: 'This signal needs a face, and none was clearly in view.',
   },
-  noMotion: {
-    tag: 'no motion',
-    detail: 'Nothing moved during the scan. If the video was paused, play it and scan again.',
-  },
+  noMotion: { tag: 'no motion', detail: NO_MOTION_TEXT },
   tooFewSamples: {
     tag: 'too few frames',
     detail: 'Too few frames could be measured. Scan again and keep the video playing and in view.',
