@@ -1,7 +1,13 @@
 import { useEffect } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 const DEFAULT_DURATION_MS = 220;
+
+/** A late frame's timestamp can precede the animation's start, which makes `progress` negative. */
+function computeEaseOut(progress: number): number {
+  'worklet';
+  return 1 - (1 - Math.max(0, progress)) ** 3;
+}
 
 /** Eases towards `target`. Reanimated jumps to it when the system asks for reduced motion. */
 export function useAnimatedNumber(
@@ -10,7 +16,7 @@ export function useAnimatedNumber(
 ): SharedValue<number> {
   const value = useSharedValue(initialValue);
   useEffect(() => {
-    value.set(withTiming(target, { duration: durationMs, easing: Easing.out(Easing.cubic) }));
+    value.set(withTiming(target, { duration: durationMs, easing: computeEaseOut }));
   }, [value, target, durationMs]);
   return value;
 }
