@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -10,20 +9,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ServicesContext } from '@/components/ServicesContext';
-import { colors, fonts } from '@/components/ui/theme';
+import { FONT_ASSETS } from '@/components/ui/fontAssets';
+import { colors } from '@/components/ui/theme';
 import { ToastProvider } from '@/components/ui/Toast';
 import type { Services } from '@/lib/services';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { UnexpectedErrorScreen } from './screens/UnexpectedErrorScreen';
-
-const FONT_ASSETS = {
-  ...Ionicons.font,
-  [fonts.regular]: require('@/assets/fonts/Inter-Regular.ttf'),
-  [fonts.medium]: require('@/assets/fonts/Inter-Medium.ttf'),
-  [fonts.semibold]: require('@/assets/fonts/Inter-SemiBold.ttf'),
-  [fonts.bold]: require('@/assets/fonts/Inter-Bold.ttf'),
-};
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -14,18 +14,16 @@
   :where(*) {
     box-sizing: border-box;
   }
-  :where(h1, h2, p, fieldset, figure) {
+  :where(h1, h2, p, figure) {
     margin: 0;
     font: inherit;
   }
-  :where(button, fieldset) {
+  :where(button) {
     padding: 0;
     border: 0;
     background: none;
     color: inherit;
     font: inherit;
-  }
-  :where(button) {
     cursor: pointer;
   }
   :where(button:active) {

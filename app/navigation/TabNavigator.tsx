@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { FloatingEye } from '@/components/overlay/FloatingEye';
 import type { TabParamList } from '@/components/routes';
-import { useServices } from '@/components/ServicesContext';
 
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -14,7 +13,6 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  const services = useServices();
   return (
     <View style={styles.container}>
       <Tabs.Navigator
@@ -25,7 +23,7 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen name="History" component={HistoryScreen} />
         <Tabs.Screen name="Settings" component={SettingsScreen} />
       </Tabs.Navigator>
-      <FloatingEye services={services} />
+      <FloatingEye />
     </View>
   );
 }

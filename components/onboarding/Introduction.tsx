@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GradientFill } from '@/components/ui/GradientFill';
-import { Icon } from '@/components/ui/Icon';
+import { EyeBubble } from '@/components/overlay/EyeBubble';
 import { Text } from '@/components/ui/Text';
-import { applyOpacity, colors, radius, spacing } from '@/components/ui/theme';
+import { colors, spacing } from '@/components/ui/theme';
+import { BUBBLE_DIAMETER_DP } from '@/lib/overlay/geometry';
 
 export function Introduction(): ReactElement {
   return (
     <View style={styles.introduction}>
-      <View style={styles.logo}>
-        <GradientFill color={colors.accent} opacity={1} />
-        <Icon name="eye" size={30} />
-      </View>
-      <Text role="heading" variant="title">
+      <EyeBubble diameter={BUBBLE_DIAMETER_DP} />
+      <Text role="heading" variant="title" style={styles.title}>
         Is it real?{'\n'}Take a second look.
       </Text>
       <Text color={colors.mutedText}>
@@ -25,15 +22,5 @@ export function Introduction(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.sm, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
-  logo: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-    backgroundColor: colors.button,
-    boxShadow: `0 4px 24px ${applyOpacity(colors.button, 0.5)}`,
-  },
+  title: { marginTop: spacing.md },
 });

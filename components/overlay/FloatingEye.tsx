@@ -3,20 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { useIsForeground } from '@/components/ServicesContext';
+import { useIsForeground, useServices } from '@/components/ServicesContext';
 import type { Size } from '@/lib/detection/image';
 import { getBubbleLayout } from '@/lib/overlay/geometry';
-import type { Services } from '@/lib/services';
 
 import { DraggableBubble } from './DraggableBubble';
 
-interface FloatingEyeProps {
-  services: Pick<Services, 'overlay' | 'settings'>;
-}
-
 /** The bubble inside Askance. In the background the native bubble takes its position. */
-export function FloatingEye({ services }: FloatingEyeProps): ReactElement {
-  const { overlay, settings } = services;
+export function FloatingEye(): ReactElement {
+  const { overlay, settings } = useServices();
   const isActive = useStore(overlay.store, (state) => state.isActive);
   const { overlayX, overlayY } = useStore(settings.store, (state) => state.settings);
   const isForeground = useIsForeground();

@@ -1,47 +1,34 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
-import type { ChoiceProps } from './OptionList';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 import { selectStyles } from './selectStyles';
 import { Text } from './Text';
 import { colors, radius, spacing, translucentColors } from './theme';
 import { useIsTextLarge } from './useIsTextLarge';
 
-export function SegmentedControl<Value>({
-  label,
-  options,
-  selectedValue,
-  onSelect,
-}: ChoiceProps<Value>): ReactElement {
+export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
-    <Card
-      role="radiogroup"
-      aria-label={label}
-      style={selectStyles(styles, 'control', { stacked: isTextLarge })}
-    >
-      {options.map(({ value, title, description }) => {
-        const selected = value === selectedValue;
-        return (
-          <Pressable
-            key={title}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => onSelect(value)}
-            style={({ pressed }) =>
-              selectStyles(styles, 'segment', { fillsRow: !isTextLarge, pressed, selected })
-            }
-          >
+    <Card>
+      <RadioGroup
+        {...props}
+        style={selectStyles(styles, 'control', { stacked: isTextLarge })}
+        getOptionStyle={({ pressed, selected }) =>
+          selectStyles(styles, 'segment', { fillsRow: !isTextLarge, pressed, selected })
+        }
+        renderOption={({ title, description }, selected) => (
+          <>
             <Text variant="calloutStrong" color={selected ? colors.text : colors.mutedText}>
               {title}
             </Text>
             <Text variant="footnote" color={selected ? colors.secondaryText : colors.mutedText}>
               {description}
             </Text>
-          </Pressable>
-        );
-      })}
+          </>
+        )}
+      />
     </Card>
   );
 }

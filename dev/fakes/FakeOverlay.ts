@@ -10,6 +10,7 @@ import type {
   ProgressPill,
   ResultPanel,
 } from '@/lib/overlay/Overlay';
+import type { OverlayWindows } from '@/lib/overlay/OverlayService';
 
 import type { FakeLifecycle } from './FakeLifecycle';
 
@@ -19,15 +20,9 @@ export const DEFAULT_DISPLAY: OverlayDisplay = {
   insets: { top: 40, right: 0, bottom: 24, left: 0 },
 };
 
-interface OverlayWindows {
-  bubble: BubbleLayout | null;
-  pill: ProgressPill | null;
-  panel: ResultPanel | null;
+export interface FakeOverlayState extends OverlayWindows {
   /** A new object for each `showToast` call. */
   toast: { text: string } | null;
-}
-
-export interface FakeOverlayState extends OverlayWindows {
   permission: OverlayPermission;
   display: OverlayDisplay;
   /** Null while the service is not running. */
@@ -141,7 +136,7 @@ export class FakeOverlay implements Overlay {
     this.emit('onStop');
   }
 
-  private updateWindows(windows: Partial<OverlayWindows>): void {
+  private updateWindows(windows: Partial<OverlayWindows & Pick<FakeOverlayState, 'toast'>>): void {
     if (this.store.getState().appearance) this.store.setState(windows);
   }
 }

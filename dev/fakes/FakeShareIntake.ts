@@ -1,11 +1,4 @@
-import { MAX_FILE_BYTES, type SharedItem, type ShareIntake } from '@/lib/scan/ShareIntake';
-
-/** Applies the size limit, as the native module does while it reads a file. */
-export function createFileItem(bytes: Uint8Array): SharedItem {
-  return bytes.length > MAX_FILE_BYTES
-    ? { kind: 'rejected', reason: 'tooLarge' }
-    : { kind: 'file', bytes };
-}
+import type { SharedItem, ShareIntake } from '@/lib/scan/ShareIntake';
 
 export class FakeShareIntake implements ShareIntake {
   /** Stands in for the system photo picker. By default the user picks nothing. */
@@ -29,7 +22,7 @@ export class FakeShareIntake implements ShareIntake {
   }
 
   shareFile(bytes: Uint8Array): void {
-    this.shareItem(createFileItem(bytes));
+    this.shareItem({ kind: 'file', bytes });
   }
 
   shareLink(): void {

@@ -4,18 +4,12 @@ import { useFonts } from 'expo-font';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { fonts } from '@/components/ui/theme';
+import { FONT_ASSETS } from '@/components/ui/fontAssets';
 
 import { DEFAULT_DISPLAY } from '../fakes/FakeOverlay';
 import type { Phone } from '../phone/createPhone';
 import { SidePanel } from './SidePanel';
 
-const FONT_ASSETS = {
-  [fonts.regular]: require('@/assets/fonts/Inter-Regular.ttf'),
-  [fonts.medium]: require('@/assets/fonts/Inter-Medium.ttf'),
-  [fonts.semibold]: require('@/assets/fonts/Inter-SemiBold.ttf'),
-  [fonts.bold]: require('@/assets/fonts/Inter-Bold.ttf'),
-};
 const BEZEL_PX = 10;
 const PAGE_MARGIN_PX = 16;
 

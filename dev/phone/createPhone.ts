@@ -9,7 +9,7 @@ import { canvasDecoder } from '../browser/CanvasImage';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeOverlay } from '../fakes/FakeOverlay';
 import { FakeScreenCapture } from '../fakes/FakeScreenCapture';
-import { createFileItem, FakeShareIntake } from '../fakes/FakeShareIntake';
+import { FakeShareIntake } from '../fakes/FakeShareIntake';
 import { browserCipher } from '../fakes/storage/browserCipher';
 import { createFakeStorage } from '../fakes/storage/createFakeStorage';
 import type {
@@ -87,7 +87,7 @@ export function createPhone(initialPost: FeedPost): Phone {
       system.setState({ photoPicker: { resolve } }),
     );
     system.setState({ photoPicker: null });
-    return file && createFileItem(await readBytes(file));
+    return file && { kind: 'file', bytes: await readBytes(file) };
   };
 
   async function showPrompt(prompt: FakePrompt): Promise<PromptResult> {

@@ -43,7 +43,7 @@ export class OverlayService {
     );
   }
 
-  /** Does nothing while `starting`: Android crashes an app that stops a service at that point. */
+  /** Does nothing while `starting`, so that it cannot overtake the start. `onStatusChange` follows. */
   stop(): void {
     if (this.status !== 'running') return;
     this.status = 'stopped';

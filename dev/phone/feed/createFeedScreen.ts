@@ -8,7 +8,7 @@ import type { FeedPost } from './feedPost';
 /** The phone waits this long for the consent dialog to fade. */
 const CONSENT_FADE_MS = 500;
 
-function toScreenPixels({ left, top, right, bottom }: DOMRect): Rectangle {
+function convertToScreenPixels({ left, top, right, bottom }: DOMRect): Rectangle {
   const x = Math.floor(left * PIXELS_PER_DP);
   const y = Math.floor(top * PIXELS_PER_DP);
   return {
@@ -32,7 +32,7 @@ export function createFeedScreen(getPost: () => FeedPost): ScreenSource {
       new CanvasImage(await getPost().drawScreen(startTimeMs + timestampMs)),
     getMaskedRegions: () =>
       Array.from(document.querySelectorAll('[data-masked]'), (element) =>
-        toScreenPixels(element.getBoundingClientRect()),
+        convertToScreenPixels(element.getBoundingClientRect()),
       ),
   };
 }

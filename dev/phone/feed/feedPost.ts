@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { Rectangle } from '@/lib/detection/image';
 
 import { createCanvasContext, type CanvasContext } from '../../browser/CanvasImage';
@@ -79,15 +80,11 @@ export async function createVideoPost(file: Blob): Promise<FeedPost> {
     return context;
   }
 
-  let latestDraw: Promise<unknown> = Promise.resolve();
+  const enqueueDraw = createTaskQueue();
   return {
     kind: 'video',
     background,
     video: { element, region: getMediaRegion(size) },
-    drawScreen(timeMs) {
-      const draw = Promise.allSettled([latestDraw]).then(() => drawAt(timeMs));
-      latestDraw = draw;
-      return draw;
-    },
+    drawScreen: (timeMs) => enqueueDraw(() => drawAt(timeMs)),
   };
 }
