@@ -3,89 +3,101 @@ import path from 'node:path';
 
 import { program } from 'commander';
 
-import type { Calibration, LogitScale } from '@/lib/detection/calibration';
+import type { Calibration, CalibrationScales } from '@/lib/detection/calibration';
 import { roundScore } from '@/lib/detection/fusion';
-import {
-  SIGNAL_KEYS,
-  STILL_SIGNAL_KEYS,
-  VIDEO_SIGNAL_KEYS,
-  type SignalKey,
-} from '@/lib/detection/signalScore';
+import { STILL_SIGNAL_KEYS, VIDEO_SIGNAL_KEYS, type SignalKey } from '@/lib/detection/signalScore';
 
 import { createSamples } from './calibration/createSamples';
-import { fitScales, type CalibrationSample } from './calibration/fitScales';
+import { fitFaceScales, fitScales } from './calibration/fitScales';
+import { measureFiles, type MeasuredFile } from './calibration/measureFiles';
 import { computeModelVersion } from './calibration/modelVersion';
-import type { ScanCondition } from './evaluation/conditions';
-import { limitPerSource, readLabels } from './evaluation/labels';
-import { scanLabelledFiles } from './evaluation/scanLabelledFiles';
+import { printFigures } from './calibration/printFigures';
+import type { Scales } from './calibration/searchScales';
+import { groupBy, limitPerSource, readLabels, type LabelledFile } from './evaluation/labels';
 import { exitWithError, parsePositiveInteger, resolveArgumentPath } from './node/commandLine';
 import { MODEL_DIRECTORY } from './node/nodeModelRuntime';
 
 const STILL_PRIOR_STRENGTH = 0.003;
+const FACE_PRIOR_STRENGTH = 0.001;
 /** There are far fewer clips than images, so DEEP stays close to the still-image calibration. */
-const DEEP_PRIOR_STRENGTH = 0.03;
+const DEEP_PRIOR_STRENGTH = 0.1;
+/** The face heads are trained on equal classes, but about one face in twenty is swapped. */
+const FACE_PRIOR_OFFSET = -3;
 
 interface Options {
-  imagesPerSource: number;
-  clipsPerSource: number;
+  imageCount: number;
+  clipCount: number;
+  swapCount: number;
   jobs?: number;
 }
 
-function createIdentityScales<Key extends SignalKey>(
-  keys: readonly Key[],
-): Record<Key, LogitScale> {
-  return Object.fromEntries(keys.map((key) => [key, { slope: 1, offset: 0 }])) as Record<
-    Key,
-    LogitScale
-  >;
+type TuningFiles = Record<'original' | 'social' | 'screen' | 'clips' | 'swaps', MeasuredFile[]>;
+
+function createPrior<Key extends SignalKey>(keys: readonly Key[], offset = 0): Scales<Key> {
+  return Object.fromEntries(keys.map((key) => [key, { slope: 1, offset }])) as Scales<Key>;
 }
 
-function roundScales<Scales>(scales: Scales): Scales {
+function roundScales(scales: CalibrationScales): CalibrationScales {
   return JSON.parse(JSON.stringify(scales), (_, value) =>
     typeof value === 'number' ? roundScore(value) : value,
   );
 }
 
-const UNCALIBRATED: Calibration = {
-  modelVersion: 'uncalibrated',
-  still: createIdentityScales(STILL_SIGNAL_KEYS),
-  deep: createIdentityScales(SIGNAL_KEYS),
-};
+/** Reads about `fileCount` rows, the same number from each source. */
+function readSubset(csvPath: string, fileCount: number): LabelledFile[] {
+  const files = readLabels(resolveArgumentPath(csvPath));
+  return limitPerSource(files, Math.ceil(fileCount / groupBy(files, (file) => file.source).size));
+}
+
+function fitCalibration({
+  original,
+  social,
+  screen,
+  clips,
+  swaps,
+}: TuningFiles): CalibrationScales {
+  const imageSamples = {
+    original: createSamples(original),
+    social: createSamples(social),
+    screen: createSamples(screen),
+  };
+  const still = fitScales(imageSamples, createPrior(STILL_SIGNAL_KEYS), STILL_PRIOR_STRENGTH);
+  const facePrior = createPrior(STILL_SIGNAL_KEYS, FACE_PRIOR_OFFSET);
+  const swapSamples = createSamples(swaps);
+  const face = fitFaceScales(imageSamples, swapSamples, still, facePrior, FACE_PRIOR_STRENGTH);
+
+  const deepClips = clips.filter(({ measurements }) =>
+    measurements.videoScores.some(({ applicable }) => applicable),
+  );
+  const deepPrior = { ...still, ...createPrior(VIDEO_SIGNAL_KEYS) };
+  const deep = fitScales({ clips: createSamples(deepClips) }, deepPrior, DEEP_PRIOR_STRENGTH, face);
+  return roundScales({ still, deep, face });
+}
 
 async function calibrateSignals(
   imageCsvPath: string,
   clipCsvPath: string,
-  { imagesPerSource, clipsPerSource, jobs }: Options,
+  swapCsvPath: string,
+  { imageCount, clipCount, swapCount, jobs }: Options,
 ): Promise<void> {
-  async function collectSamples(
-    csvPath: string,
-    condition: ScanCondition,
-  ): Promise<CalibrationSample[]> {
-    const perSource = condition === 'clips' ? clipsPerSource : imagesPerSource;
-    const files = limitPerSource(readLabels(resolveArgumentPath(csvPath)), perSource);
-    return createSamples(
-      await scanLabelledFiles(files, condition, { jobs, calibration: UNCALIBRATED }),
-    );
-  }
+  const imageFiles = readSubset(imageCsvPath, imageCount);
+  const clipFiles = readSubset(clipCsvPath, clipCount);
+  const swapFiles = readSubset(swapCsvPath, swapCount);
+  const files: TuningFiles = {
+    original: await measureFiles(imageFiles, 'original', jobs),
+    social: await measureFiles(imageFiles, 'social', jobs),
+    screen: await measureFiles(imageFiles, 'screen', jobs),
+    clips: await measureFiles(clipFiles, 'clips', jobs),
+    swaps: await measureFiles(swapFiles, 'original', jobs),
+  };
 
-  const imageSamples = [];
-  for (const condition of ['original', 'social', 'screen'] as const) {
-    imageSamples.push(await collectSamples(imageCsvPath, condition));
-  }
-  const still = fitScales(imageSamples, UNCALIBRATED.still, STILL_PRIOR_STRENGTH);
-  const deepPrior = { ...still, ...createIdentityScales(VIDEO_SIGNAL_KEYS) };
-  const deep = fitScales(
-    [await collectSamples(clipCsvPath, 'clips')],
-    deepPrior,
-    DEEP_PRIOR_STRENGTH,
-  );
-
-  const scales = roundScales({ still, deep });
+  const scales = fitCalibration(files);
   const calibration: Calibration = { modelVersion: computeModelVersion(scales), ...scales };
   writeFileSync(
     path.join(MODEL_DIRECTORY, 'calibration.json'),
     `${JSON.stringify(calibration, null, 2)}\n`,
   );
+  printFigures(files, scales);
   console.log(
     `Wrote the calibration of model ${calibration.modelVersion}. Run npm run evaluate next.`,
   );
@@ -96,8 +108,10 @@ program
   .description("Fits the signals' slopes and offsets jointly. Never pass files that you report on.")
   .argument('<images.csv>', 'labels of the tuning images')
   .argument('<clips.csv>', 'labels of the tuning clips')
-  .option('--images-per-source <count>', 'image limit', parsePositiveInteger, 40)
-  .option('--clips-per-source <count>', 'clip limit', parsePositiveInteger, 4)
+  .argument('<swaps.csv>', 'labels of swapped and real faces')
+  .option('--image-count <count>', 'images to scan per condition', parsePositiveInteger, 800)
+  .option('--clip-count <count>', 'clips to scan', parsePositiveInteger, 28)
+  .option('--swap-count <count>', 'rows of swaps.csv to scan', parsePositiveInteger, 400)
   .option('--jobs <count>', 'number of processes (default: one per core)', parsePositiveInteger)
   .showHelpAfterError()
   .action(calibrateSignals)

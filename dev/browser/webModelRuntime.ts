@@ -4,6 +4,7 @@ import type * as OnnxRuntime from 'onnxruntime-common';
 import classifier from '@/assets/models/classifier.onnx';
 import faceDetector from '@/assets/models/faceDetector.onnx';
 import faceLandmarks from '@/assets/models/faceLandmarks.onnx';
+import faceSwap from '@/assets/models/faceSwap.onnx';
 import type { ModelName, ModelRuntime } from '@/lib/detection/modelRuntime';
 import { createOnnxModel } from '@/lib/detection/onnxModel';
 
@@ -13,7 +14,12 @@ declare global {
   }
 }
 
-const MODEL_ASSETS: Record<ModelName, number> = { classifier, faceDetector, faceLandmarks };
+const MODEL_ASSETS: Record<ModelName, number> = {
+  classifier,
+  faceDetector,
+  faceLandmarks,
+  faceSwap,
+};
 
 async function loadOnnxRuntime(): Promise<typeof OnnxRuntime> {
   const baseUrl = new URL('/ort/', window.location.href).href;

@@ -1,4 +1,10 @@
-import { calibrateLogit, convertToLogit, type Calibration } from './calibration';
+import {
+  calibrateLogit,
+  calibrateOdds,
+  convertOddsToScore,
+  convertToLogit,
+  type CalibrationScales,
+} from './calibration';
 import { roundScore } from './fusion';
 import {
   createSignalScore,
@@ -8,16 +14,25 @@ import {
 } from './signalScore';
 import { computeMean } from './statistics';
 
-export type CropLogits = Record<StillSignalKey, number>;
+export type StillLogits = Record<StillSignalKey, number>;
+
+/** The results of a scan before calibration. */
+export interface Measurements {
+  /** For each crop position, the logits of every frame that covered it. */
+  logitsByCrop: StillLogits[][];
+  /** The logits for a swap, from each frame on which a face was scored. */
+  faceLogits: StillLogits[];
+  videoScores: SignalScore[];
+}
 
 /**
  * Turns raw measurements into the nine calibrated scores. A still-image signal is averaged over
- * the frames of each crop and then over the crops, so that every area counts equally.
+ * the frames of each crop and then over the crops, so that every area counts equally. The odds of a
+ * swapped face add to those of a generated picture, so a face can raise a score but never lower it.
  */
 export function poolSignalScores(
-  logitsByCrop: CropLogits[][],
-  videoScores: SignalScore[],
-  calibration: Pick<Calibration, 'still' | 'deep'>,
+  { logitsByCrop, faceLogits, videoScores }: Measurements,
+  calibration: CalibrationScales,
 ): SignalScore[] {
   if (logitsByCrop.every((frames) => frames.length === 0)) {
     throw new RangeError('logitsByCrop is empty: no frame had a crop to score');
@@ -27,10 +42,14 @@ export function poolSignalScores(
     : calibration.still;
 
   const stillScores = STILL_SIGNAL_KEYS.map((key) => {
+    const swapOdds =
+      faceLogits.length === 0
+        ? 0
+        : calibrateOdds(computeMean(faceLogits.map((face) => face[key])), calibration.face[key]);
+    const scoreFrame = (logits: StillLogits): number =>
+      convertOddsToScore(calibrateOdds(logits[key], scales[key]) + swapOdds);
     const cropScores = logitsByCrop.map((frames) =>
-      frames.length === 0
-        ? null
-        : roundScore(computeMean(frames.map((logits) => calibrateLogit(logits[key], scales[key])))),
+      frames.length === 0 ? null : roundScore(computeMean(frames.map(scoreFrame))),
     );
     const score = roundScore(computeMean(cropScores.filter((value) => value !== null)));
     return { ...createSignalScore(key, score), cropScores };

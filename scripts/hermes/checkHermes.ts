@@ -71,6 +71,10 @@ async function checkHermes(): Promise<void> {
     .filter(({ applicable }) => applicable)
     .map(({ key }) => key);
   assert.deepEqual(scoredKeys, SIGNAL_KEYS, 'the DEEP scenario must exercise every signal');
+  assert.ok(
+    Object.keys(recording).some((queueName) => queueName.startsWith('faceSwap')),
+    'the DEEP scenario must exercise the swap heads',
+  );
 
   const { width, height, data } = portrait;
   const actual = runOnHermes({

@@ -11,6 +11,7 @@ import { CONTENT_SIDE, TILE_BYTE_LENGTH } from '@/lib/detection/cropViews';
 import { FEATURE_EXTRACTORS } from '@/lib/detection/signals/classicalSignals';
 import { createCropPlanes, MEASURED_TILE_INDICES } from '@/lib/detection/signals/cropPlanes';
 import { CLASSICAL_SIGNAL_KEYS } from '@/lib/detection/signalScore';
+import { exitWithError } from '@/scripts/node/commandLine';
 
 const TILE_PIXEL_COUNT = TILE_BYTE_LENGTH / 4;
 
@@ -32,21 +33,24 @@ function readPixels(descriptor: number, firstPixel: number, pixelCount: number):
   return rgba;
 }
 
-function exportShard(shardPath: string, outputPath: string): void {
+async function exportShard(shardPath: string, outputPath: string): Promise<void> {
   const index: ShardIndex = JSON.parse(fs.readFileSync(`${shardPath}.json`, 'utf8'));
   const contentFile = fs.openSync(`${shardPath}.content.u8`, 'r');
   const tileFile = fs.openSync(`${shardPath}.tiles.u8`, 'r');
   const tiles = new Uint8Array((Math.max(...MEASURED_TILE_INDICES) + 1) * TILE_BYTE_LENGTH);
 
-  const rows = index.samples.map((_, sampleIndex) => {
+  const rows: number[][][] = [];
+  for (const sampleIndex of index.samples.keys()) {
     MEASURED_TILE_INDICES.forEach((gridIndex, cachedIndex) => {
       const firstPixel = (sampleIndex * index.tile_count + cachedIndex) * TILE_PIXEL_COUNT;
       tiles.set(readPixels(tileFile, firstPixel, TILE_PIXEL_COUNT), gridIndex * TILE_BYTE_LENGTH);
     });
     const content = readPixels(contentFile, sampleIndex * CONTENT_SIDE ** 2, CONTENT_SIDE ** 2);
     const planes = createCropPlanes({ content, tiles });
-    return CLASSICAL_SIGNAL_KEYS.map((key) => FEATURE_EXTRACTORS[key](planes));
-  });
+    rows.push(
+      await Promise.all(CLASSICAL_SIGNAL_KEYS.map((key) => FEATURE_EXTRACTORS[key](planes))),
+    );
+  }
   [contentFile, tileFile].forEach(fs.closeSync);
 
   CLASSICAL_SIGNAL_KEYS.forEach((key, keyIndex) => {
@@ -56,19 +60,23 @@ function exportShard(shardPath: string, outputPath: string): void {
   fs.copyFileSync(`${shardPath}.json`, `${outputPath}.json`);
 }
 
-const [cacheDirectory, outputDirectory] = program
+async function exportFeatures(cacheDirectory: string, outputDirectory: string): Promise<void> {
+  for (const split of ['tuning', 'train']) {
+    fs.mkdirSync(path.join(outputDirectory, split), { recursive: true });
+    for (const fileName of fs.readdirSync(path.join(cacheDirectory, split))) {
+      const shard = path.join(split, path.basename(fileName, '.json'));
+      const outputPath = path.join(outputDirectory, shard);
+      if (!fileName.endsWith('.json') || fs.existsSync(`${outputPath}.json`)) continue;
+      await exportShard(path.join(cacheDirectory, shard), outputPath);
+      console.log(shard);
+    }
+  }
+}
+
+program
   .name('export:features')
   .argument('<cache-directory>')
   .argument('<output-directory>', 'shards that are already in it are skipped')
-  .parse().args;
-
-for (const split of ['tuning', 'train']) {
-  fs.mkdirSync(path.join(outputDirectory, split), { recursive: true });
-  for (const fileName of fs.readdirSync(path.join(cacheDirectory, split))) {
-    const shard = path.join(split, path.basename(fileName, '.json'));
-    const outputPath = path.join(outputDirectory, shard);
-    if (!fileName.endsWith('.json') || fs.existsSync(`${outputPath}.json`)) continue;
-    exportShard(path.join(cacheDirectory, shard), outputPath);
-    console.log(shard);
-  }
-}
+  .action(exportFeatures)
+  .parseAsync()
+  .catch(exitWithError);

@@ -93,6 +93,7 @@ test('loads each model once', async () => {
     'classifier',
     'faceDetector',
     'faceLandmarks',
+    'faceSwap',
   ]);
 });
 

@@ -1,10 +1,13 @@
+import fc from 'fast-check';
+
 import { convertToLogit } from '../calibration';
-import { poolSignalScores, type CropLogits } from '../poolSignalScores';
+import { poolSignalScores, type Measurements, type StillLogits } from '../poolSignalScores';
 import {
   createNotApplicableScore,
   createSignalScore,
   SIGNAL_KEYS,
   STILL_SIGNAL_KEYS,
+  type SignalScore,
 } from '../signalScore';
 
 function fillKeys<Value>(keys: readonly string[], value: Value) {
@@ -14,19 +17,25 @@ function fillKeys<Value>(keys: readonly string[], value: Value) {
   >;
 }
 
-function createLogits(probability: number): CropLogits {
+function createLogits(probability: number): StillLogits {
   return fillKeys(STILL_SIGNAL_KEYS, convertToLogit(probability));
 }
 
-const calibration = {
-  still: fillKeys(STILL_SIGNAL_KEYS, { slope: 1, offset: 0 }),
-  deep: fillKeys(SIGNAL_KEYS, { slope: 2, offset: 0 }),
-};
+function poolScores(measurements: Partial<Measurements>): SignalScore[] {
+  return poolSignalScores(
+    { logitsByCrop: [[createLogits(0.75)]], faceLogits: [], videoScores: [], ...measurements },
+    {
+      still: fillKeys(STILL_SIGNAL_KEYS, { slope: 1, offset: 0 }),
+      deep: fillKeys(SIGNAL_KEYS, { slope: 2, offset: 0 }),
+      face: fillKeys(STILL_SIGNAL_KEYS, { slope: 1, offset: Math.log(1 / 9) }),
+    },
+  );
+}
 
 test('averages the five crop scores of a signal', () => {
   const logitsByCrop = [0.1, 0.2, 0.3, 0.4, 0.9].map((score) => [createLogits(score)]);
 
-  const [classifier] = poolSignalScores(logitsByCrop, [], calibration);
+  const [classifier] = poolScores({ logitsByCrop });
 
   expect(classifier).toMatchObject({ score: 0.38, cropScores: [0.1, 0.2, 0.3, 0.4, 0.9] });
 });
@@ -34,15 +43,13 @@ test('averages the five crop scores of a signal', () => {
 test('gives a crop the same weight however many frames covered it', () => {
   const logitsByCrop = [[0.9, 0.9, 0.9].map(createLogits), [createLogits(0.1)], [], [], []];
 
-  const [classifier] = poolSignalScores(logitsByCrop, [], calibration);
+  const [classifier] = poolScores({ logitsByCrop });
 
   expect(classifier.score).toBe(0.5);
 });
 
 test('applies the deep calibration when a video signal has a score', () => {
-  const videoScores = [createSignalScore('textureOpticalFlow', 0.75)];
-
-  const signals = poolSignalScores([[createLogits(0.75)]], videoScores, calibration);
+  const signals = poolScores({ videoScores: [createSignalScore('textureOpticalFlow', 0.75)] });
 
   expect(signals.map(({ score }) => score)).toEqual(Array(7).fill(0.9));
 });
@@ -50,7 +57,37 @@ test('applies the deep calibration when a video signal has a score', () => {
 test('applies the still calibration when no video signal has a score', () => {
   const videoScores = [createNotApplicableScore('textureOpticalFlow', 'noMotion')];
 
-  const [classifier] = poolSignalScores([[createLogits(0.75)]], videoScores, calibration);
+  const [classifier] = poolScores({ videoScores });
 
   expect(classifier.score).toBe(0.75);
+});
+
+test('adds the calibrated odds of a swap to the odds of each signal', () => {
+  const signals = poolScores({ faceLogits: [createLogits(0.9)] });
+
+  expect(signals.map(({ score }) => score)).toEqual(Array(6).fill(0.8));
+});
+
+test('averages the face logits over frames, so that one frame does not decide', () => {
+  const signals = poolScores({ faceLogits: [0.99, 0.01].map(createLogits) });
+
+  expect(signals).toEqual(poolScores({ faceLogits: [createLogits(0.5)] }));
+});
+
+test('keeps a score between its value without the face and 1, for any face logit', () => {
+  const probability = fc.double({ min: 0, max: 1, noNaN: true });
+  const logit = fc.double({ min: -1000, max: 1000, noNaN: true });
+
+  fc.assert(
+    fc.property(probability, logit, (cropScore, faceLogit) => {
+      const logitsByCrop = [[createLogits(cropScore)]];
+      const faceLogits = [fillKeys(STILL_SIGNAL_KEYS, faceLogit)];
+
+      const [{ score }] = poolScores({ logitsByCrop, faceLogits });
+
+      expect(score).toBeGreaterThanOrEqual(Number(poolScores({ logitsByCrop })[0].score));
+      expect(score).toBeLessThanOrEqual(1);
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,5 +1,5 @@
 import type { Pixels, Point, Rectangle } from '../image';
-import type { Model } from '../modelRuntime';
+import type { InputTensor, Model } from '../modelRuntime';
 import {
   createAlignedCrop,
   createFace,
@@ -20,30 +20,47 @@ export interface RegionPixels {
   region: Rectangle;
 }
 
-/** Both graphs cut, rotate and normalise their own input, and use coordinates from -1 to 1. */
-async function runOnCrop(
-  model: Model,
+/** Returns the crop's x axis, scaled to half of its side. */
+function getHalfAxis({ side, angleRadians }: SquareCrop): { cosine: number; sine: number } {
+  return {
+    cosine: (Math.cos(angleRadians) * side) / 2,
+    sine: (Math.sin(angleRadians) * side) / 2,
+  };
+}
+
+/** Maps a point from the coordinates of `crop`, which run from -1 to 1. */
+export function mapFromCrop(crop: SquareCrop, { x, y }: Point): Point {
+  const { cosine, sine } = getHalfAxis(crop);
+  return { x: crop.centre.x + cosine * x - sine * y, y: crop.centre.y + sine * x + cosine * y };
+}
+
+/** Every face graph cuts, rotates and normalises its own input, in coordinates from -1 to 1. */
+export function createCropInputs(
   { pixels, region }: RegionPixels,
-  { centre, side, angleRadians }: SquareCrop,
-): Promise<{ points: Point[]; score: number }> {
-  const cosine = (Math.cos(angleRadians) * side) / 2;
-  const sine = (Math.sin(angleRadians) * side) / 2;
+  crop: SquareCrop,
+): Record<string, InputTensor> {
+  const { cosine, sine } = getHalfAxis(crop);
+  const { centre } = crop;
   const regionCentre = getCentre(region);
   const transform = Float32Array.from([
     ...[cosine, -sine, centre.x - regionCentre.x].map((value) => (2 * value) / region.width),
     ...[sine, cosine, centre.y - regionCentre.y].map((value) => (2 * value) / region.height),
   ]);
-
-  const outputs = await model.run({
+  return {
     pixels: { data: pixels.data, dimensions: [1, pixels.height, pixels.width, 4] },
     transform: { data: transform, dimensions: [1, 2, 3] },
-  });
+  };
+}
 
+async function runOnCrop(
+  model: Model,
+  view: RegionPixels,
+  crop: SquareCrop,
+): Promise<{ points: Point[]; score: number }> {
+  const outputs = await model.run(createCropInputs(view, crop));
   const points: Point[] = [];
   for (let index = 0; index < outputs.points.length; index += 2) {
-    const x = outputs.points[index];
-    const y = outputs.points[index + 1];
-    points.push({ x: centre.x + cosine * x - sine * y, y: centre.y + sine * x + cosine * y });
+    points.push(mapFromCrop(crop, { x: outputs.points[index], y: outputs.points[index + 1] }));
   }
   return { points, score: outputs.score[0] };
 }
