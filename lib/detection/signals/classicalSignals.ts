@@ -6,8 +6,14 @@ import { measureFrequencySpectrum, measureTileSpectrum } from './frequencySpectr
 import { measureLightingEdgeConsistency, measureTileEdges } from './lightingEdgeConsistency';
 import { measureNoiseResidual, measureTileNoise } from './noiseResidual';
 
+/** A long computation awaits `yieldToEventLoop` part of the way through. */
+type FeatureExtractor = (
+  planes: CropPlanes,
+  yieldToEventLoop?: () => Promise<void>,
+) => number[] | Promise<number[]>;
+
 /** Each function returns the feature vector that its signal's fitted head scores. */
-export const FEATURE_EXTRACTORS: Record<ClassicalSignalKey, (planes: CropPlanes) => number[]> = {
+export const FEATURE_EXTRACTORS: Record<ClassicalSignalKey, FeatureExtractor> = {
   frequencySpectrum: measureFrequencySpectrum,
   noiseResidual: measureNoiseResidual,
   compressionConsistency: measureCompressionConsistency,

@@ -69,12 +69,7 @@ class PatchSpectrum {
   }
 
   /** Transforms two real patches at once, as the two parts of one complex signal. */
-  private addPairPower(
-    first: Uint8Array,
-    second: Uint8Array,
-    stride: number,
-    power: Float32Array,
-  ): void {
+  addPairPower(first: Uint8Array, second: Uint8Array, stride: number, power: Float32Array): void {
     const { side, fft, window } = this;
     const line = new Float64Array(2 * side);
     const centreIndex = (side / 2) * (stride + 1);
@@ -146,19 +141,32 @@ function describePeaks(power: Float32Array): number[] {
 const tileSpectrum = new PatchSpectrum(TILE_SIDE);
 const contentSpectrum = new PatchSpectrum(CONTENT_PATCH_SIDE);
 
-/** `tiles` must have an even length. */
-export function measureTileSpectrum(tiles: Plane[]): number[] {
-  const tilePatches = tiles.map((tile) => tile.luma);
-  const tilePower = tileSpectrum.computePower(tilePatches, TILE_SIDE);
-  return [...tileSpectrum.describeShape(tilePower), ...describePeaks(tilePower)];
+function describeTilePower(power: Float32Array): number[] {
+  return [...tileSpectrum.describeShape(power), ...describePeaks(power)];
 }
 
-export function measureFrequencySpectrum({ tiles, content }: CropPlanes): number[] {
-  const contentPatches = CONTENT_PATCH_CELLS.map(([column, row]) =>
-    content.luma.subarray((row * content.side + column) * CONTENT_PATCH_SIDE),
+function describeContent({ luma, side }: Plane): number[] {
+  const patches = CONTENT_PATCH_CELLS.map(([column, row]) =>
+    luma.subarray((row * side + column) * CONTENT_PATCH_SIDE),
   );
-  return [
-    ...measureTileSpectrum(tiles),
-    ...contentSpectrum.describeShape(contentSpectrum.computePower(contentPatches, content.side)),
-  ];
+  return contentSpectrum.describeShape(contentSpectrum.computePower(patches, side));
+}
+
+/** `tiles` must have an even length. */
+export function measureTileSpectrum(tiles: Plane[]): number[] {
+  const patches = tiles.map((tile) => tile.luma);
+  return describeTilePower(tileSpectrum.computePower(patches, TILE_SIDE));
+}
+
+/** Yields after each pair of tiles: without a JIT, all of them can block the thread for 50 ms. */
+export async function measureFrequencySpectrum(
+  { tiles, content }: CropPlanes,
+  yieldToEventLoop?: () => Promise<void>,
+): Promise<number[]> {
+  const tilePower = new Float32Array(TILE_SIDE * TILE_SIDE);
+  for (let index = 0; index < tiles.length; index += 2) {
+    tileSpectrum.addPairPower(tiles[index].luma, tiles[index + 1].luma, TILE_SIDE, tilePower);
+    await yieldToEventLoop?.();
+  }
+  return [...describeTilePower(tilePower), ...describeContent(content)];
 }

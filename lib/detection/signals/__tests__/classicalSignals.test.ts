@@ -66,6 +66,15 @@ test('frequencySpectrum finds the peak of a period-2 upsampling pattern', async 
   expect(largestIncrease).toBeGreaterThan(3);
 });
 
+test('frequencySpectrum yields to the event loop after each pair of tiles', async () => {
+  const planes = createPlanes(checkerboard);
+  const yieldToEventLoop = jest.fn(async () => {});
+
+  await measureFrequencySpectrum(planes, yieldToEventLoop);
+
+  expect(yieldToEventLoop).toHaveBeenCalledTimes(planes.tiles.length / 2);
+});
+
 test('noiseResidual measures the grain amplitude, ignoring a smooth ramp', () => {
   const grainyRamp: Shader = (x, y) => 20 + x + 2 * ((x + y) % 2);
 
