@@ -26,7 +26,7 @@ export function CertaintySheet({ route }: RouteProps<'CertaintySheet'>): ReactEl
         icon="alert-circle"
         color={colors.warning}
         title="“Not AI” does not mean “true”"
-        text="A real photo can be old, staged or wrongly captioned. A face swap or a small AI edit can also be missed."
+        text="A real photo can be old, staged or wrongly captioned. Only one face is checked, and a swap or a small AI edit can be missed."
       />
       <Explanation
         icon="compass"

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { getSignalMeasurement } from '@/lib/presentation/accuracy';
 import { describeSignalReliability } from '@/lib/presentation/accuracyText';
 import { shippedEvaluation } from '@/lib/presentation/shippedEvaluation';
-import { explainScore, SIGNAL_DESCRIPTIONS, SIGNAL_LABELS } from '@/lib/presentation/signalText';
+import { describeSignal, explainScore, SIGNAL_LABELS } from '@/lib/presentation/signalText';
 
 export function SignalSheet({ route }: RouteProps<'SignalSheet'>): ReactElement {
   const { record, signal } = route.params;
@@ -15,7 +15,7 @@ export function SignalSheet({ route }: RouteProps<'SignalSheet'>): ReactElement 
   return (
     <Sheet title={SIGNAL_LABELS[signal.key]}>
       {signal.applicable && <SignalBar label="Score" signal={signal} />}
-      <Explanation icon="search" title="What it looks at" text={SIGNAL_DESCRIPTIONS[signal.key]} />
+      <Explanation icon="search" title="What it looks at" text={describeSignal(signal.key)} />
       <Explanation
         icon="speedometer"
         title={signal.applicable ? 'What this score means' : 'Why there is no score'}

@@ -1,5 +1,10 @@
 import type { CropPosition } from '@/lib/detection/crops';
-import type { NotApplicableReason, SignalKey, SignalScore } from '@/lib/detection/signalScore';
+import {
+  CLASSICAL_SIGNAL_KEYS,
+  type NotApplicableReason,
+  type SignalKey,
+  type SignalScore,
+} from '@/lib/detection/signalScore';
 import { getVerdict, type ScoredVerdict } from '@/lib/detection/verdict';
 
 import { colors, verdictColors } from './colors';
@@ -29,9 +34,9 @@ export const SIGNAL_ACTIVITIES: Record<SignalKey, string> = {
   blinkRate: 'Watching the eyes',
 };
 
-export const SIGNAL_DESCRIPTIONS: Record<SignalKey, string> = {
+const SIGNAL_DESCRIPTIONS: Record<SignalKey, string> = {
   primaryClassifier:
-    'A neural network trained on real and AI images. It looks at the scene and at its finest detail, and counts three times as much as any other signal.',
+    'A neural network trained on real and AI images. It looks at the scene and its finest detail, and a second network checks the clearest face for a swap. It counts three times as much as any other signal.',
   frequencySpectrum:
     'Fine, regular patterns that the eye can’t see. Generators often leave them when they build up an image.',
   noiseResidual:
@@ -49,6 +54,9 @@ export const SIGNAL_DESCRIPTIONS: Record<SignalKey, string> = {
   blinkRate:
     'How often the eyes close. Some fake faces blink oddly, but a real person can also go 8 seconds without a blink.',
 };
+
+const FACE_COMPARISON_TEXT =
+  'To spot a swap, it also compares the clearest face with the hair and neck.';
 
 export const NO_MOTION_TEXT =
   'Nothing moved during the scan. If the video was paused, play it and scan again.';
@@ -88,6 +96,12 @@ const SCORE_MEANINGS: Record<ScoredVerdict, string> = {
   LEANS_AI: 'This signal leans towards AI.',
   AI_GENERATED: 'This signal points clearly to AI.',
 };
+
+export function describeSignal(key: SignalKey): string {
+  const comparesFace = CLASSICAL_SIGNAL_KEYS.some((classicalKey) => classicalKey === key);
+  const description = SIGNAL_DESCRIPTIONS[key];
+  return comparesFace ? `${description} ${FACE_COMPARISON_TEXT}` : description;
+}
 
 export function formatScore(score: number | null): string {
   return score === null ? 'n/a' : score.toFixed(2);
