@@ -33,6 +33,12 @@ test('keeps stored results off Home while the lock is on, even once unlocked', a
   expect(screen.getByText(/^History is locked\. To scan/)).toBeOnTheScreen();
 });
 
+test('says on Home that there are no scans while an empty history is locked', async () => {
+  await renderApp({ records: [], isLocked: true });
+
+  expect(screen.getByText(/^No scans yet/)).toBeOnTheScreen();
+});
+
 test('closes a stored result and its sheet when the history locks', async () => {
   const { lifecycle, storage } = await renderApp(LOCKED_HISTORY);
   await openTab('History');

@@ -23,12 +23,12 @@ const PLACEHOLDERS = {
 } as const;
 
 function getPlaceholderKind(
-  { status, entries }: HistoryState,
+  { status, isEmpty }: HistoryState,
   isLockEnabled: boolean,
 ): keyof typeof PLACEHOLDERS {
-  if (status === 'ready' && entries.length === 0) return 'empty';
-  const canUnlock = isLockEnabled && status !== 'unavailable' && status !== 'keyLost';
-  return canUnlock ? 'locked' : 'unavailable';
+  if (status === 'unavailable' || status === 'keyLost') return 'unavailable';
+  if (isEmpty) return 'empty';
+  return isLockEnabled ? 'locked' : 'unavailable';
 }
 
 /** With the lock on, Home shows only a result that was scanned since the app started. */

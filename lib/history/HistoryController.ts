@@ -22,6 +22,8 @@ export interface HistoryState {
   /** The pages decrypted so far, newest first. Empty unless `status` is `ready`. */
   entries: HistoryEntry[];
   hasMore: boolean;
+  /** Whether the database had no record when last read. Needs no key, so it holds while locked. */
+  isEmpty: boolean;
 }
 
 export type ChangeOutcome = 'changed' | 'authenticationFailed' | 'storageFailed';

@@ -16,6 +16,7 @@ export class HistoryPager {
     status: 'loading',
     entries: [],
     hasMore: false,
+    isEmpty: false,
   }));
   readonly store: ReadonlyStore<HistoryState> = this.state;
 
@@ -40,6 +41,8 @@ export class HistoryPager {
 
   /** Rereads as many rows as are loaded, and at least one page. Decrypts only the new ones. */
   async reloadPages(): Promise<void> {
+    const firstRows = await this.storage.historyStore.listRecords(1, null);
+    this.state.setState({ isEmpty: firstRows.length === 0 });
     const { entries } = this.state.getState();
     await this.appendRows([], null, Math.max(PAGE_SIZE, entries.length));
   }

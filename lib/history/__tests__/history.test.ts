@@ -19,7 +19,12 @@ describe('records', () => {
   it('is ready and empty after a fresh install', async () => {
     const { history } = await launchStorage(createTestStorage());
 
-    expect(history.store.getState()).toEqual({ status: 'ready', entries: [], hasMore: false });
+    expect(history.store.getState()).toEqual({
+      status: 'ready',
+      entries: [],
+      hasMore: false,
+      isEmpty: true,
+    });
   });
 
   it('lists the saved records after a restart', async () => {

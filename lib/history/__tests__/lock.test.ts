@@ -33,7 +33,12 @@ describe('turning the lock on', () => {
     await saveRecords(RECORDS);
 
     expect(await history.setLockEnabled(true)).toBe('changed');
-    expect(history.store.getState()).toEqual({ status: 'locked', entries: [], hasMore: false });
+    expect(history.store.getState()).toEqual({
+      status: 'locked',
+      entries: [],
+      hasMore: false,
+      isEmpty: false,
+    });
   });
 
   it('requires a successful biometric check', async () => {
@@ -160,7 +165,12 @@ describe('in the background', () => {
     setForeground(false);
     await history.load();
 
-    expect(history.store.getState()).toEqual({ status: 'locked', entries: [], hasMore: false });
+    expect(history.store.getState()).toEqual({
+      status: 'locked',
+      entries: [],
+      hasMore: false,
+      isEmpty: false,
+    });
   });
 
   it('discards a page that was being read', async () => {
