@@ -7,26 +7,14 @@ from pathlib import Path
 import numpy as np
 import torch
 from sklearn.metrics import roc_auc_score
-from torch import Tensor, nn
+from torch import Tensor
 
 from classifier.balancing import compute_sample_weights
 from classifier.cache import Sample
+from signals.heads import SIGNAL_KEYS, fit_head, write_heads
 
-SIGNAL_KEYS = (
-    "frequencySpectrum",
-    "noiseResidual",
-    "compressionConsistency",
-    "colorStatistics",
-    "lightingEdgeConsistency",
-)
 HIDDEN_UNIT_COUNT = 48
 STEP_COUNT = 6000
-BATCH_SIZE = 512
-LEARNING_RATE = 4e-3
-WEIGHT_DECAY = 0.1
-DROPOUT_PROBABILITY = 0.1
-# Keeps a histogram bin that is almost always empty from being amplified.
-MINIMUM_DEVIATION = 0.01
 
 
 def read_split(directory: Path) -> tuple[list[Sample], dict[str, Tensor]]:
@@ -44,29 +32,6 @@ def get_labels(samples: list[Sample]) -> Tensor:
     return torch.tensor([float(sample["label"] == "ai") for sample in samples])
 
 
-def fit_head(features: Tensor, labels: Tensor, weights: Tensor) -> tuple[nn.Linear, nn.Linear]:
-    """Return the hidden and output layers, with the standardisation folded into the hidden one."""
-    mean, deviation = features.mean(0), features.std(0).clamp(min=MINIMUM_DEVIATION)
-    standardised = (features - mean) / deviation
-    hidden = nn.Linear(features.shape[1], HIDDEN_UNIT_COUNT)
-    output = nn.Linear(HIDDEN_UNIT_COUNT, 1)
-    network = nn.Sequential(hidden, nn.ReLU(), nn.Dropout(DROPOUT_PROBABILITY), output)
-    optimizer = torch.optim.AdamW(network.parameters(), weight_decay=WEIGHT_DECAY)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, LEARNING_RATE, STEP_COUNT)
-    draws = torch.multinomial(weights, STEP_COUNT * BATCH_SIZE, replacement=True)
-    for indices in draws.reshape(STEP_COUNT, BATCH_SIZE):
-        logits = network(standardised[indices])[:, 0]
-        loss = nn.functional.binary_cross_entropy_with_logits(logits, labels[indices])
-        optimizer.zero_grad()
-        torch.autograd.backward(loss)
-        optimizer.step()
-        schedule.step()
-    network.requires_grad_(False)
-    hidden.weight.div_(deviation)
-    hidden.bias.sub_(hidden.weight @ mean)
-    return hidden, output
-
-
 def format_auc_by_condition(samples: list[Sample], logits: Tensor) -> str:
     labels = get_labels(samples)
     cells = []
@@ -74,10 +39,6 @@ def format_auc_by_condition(samples: list[Sample], logits: Tensor) -> str:
         mask = torch.tensor([sample["condition"] == condition for sample in samples])
         cells.append(f"{condition} {roc_auc_score(labels[mask], logits[mask]):.3f}")
     return ", ".join(cells)
-
-
-def round_values(values: Tensor) -> object:
-    return values.double().round(decimals=4).tolist()
 
 
 def main() -> None:
@@ -93,16 +54,10 @@ def main() -> None:
 
     heads = {}
     for key in SIGNAL_KEYS:
-        hidden, output = fit_head(features[key], labels, weights)
-        logits = output(hidden(tuning_features[key]).relu())[:, 0]
+        heads[key] = fit_head(features[key], labels, weights, HIDDEN_UNIT_COUNT, STEP_COUNT)
+        logits = heads[key].compute_logits(tuning_features[key])
         print(f"{key}: tuning AUC per crop: {format_auc_by_condition(tuning_samples, logits)}")
-        heads[key] = {
-            "hiddenWeights": round_values(hidden.weight),
-            "hiddenBiases": round_values(hidden.bias),
-            "outputWeights": round_values(output.weight[0]),
-            "outputBias": round_values(output.bias[0]),
-        }
-    arguments.output_path.write_text(json.dumps(heads, separators=(",", ":")) + "\n")
+    write_heads(heads, arguments.output_path)
 
 
 if __name__ == "__main__":

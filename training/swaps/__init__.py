@@ -1,0 +1,1 @@
+"""Train the face-swap network and the face heads of the classical signals."""

@@ -1,0 +1,153 @@
+"""Draw a real and a swapped face view that went through the same degradation."""
+
+from dataclasses import dataclass
+from pathlib import Path
+from random import Random
+from typing import cast
+
+import cv2
+import numpy as np
+
+from classifier.codecs import compress_h264, compress_jpeg, compress_webp
+from classifier.degradation import retouch_crop
+from classifier.preprocessing import Pixels
+from swaps import blending
+from swaps.face_cache import CachedFace, list_faces, read_face
+from swaps.geometry import (
+    INPUT_SIDE,
+    INPUT_TO_FACE_RATIO,
+    VIEW_SIDE,
+    Points,
+    Square,
+    cut_square,
+    get_face_square,
+    resize_in_steps,
+)
+from swaps.splits import ALIGNED_REAL_SOURCES
+
+METHOD_PROBABILITIES = {
+    "self-blended": 0.16,
+    "one-shot": 0.3,
+    "restored": 0.14,
+    "generated": 0.08,
+    "openforensics": 0.25,
+    "safl": 0.07,
+}
+SYNTHETIC_METHODS = ("self-blended", "one-shot", "restored")
+SKIN_SMOOTHING_PROBABILITY = 0.08
+DONOR_CANDIDATE_COUNT = 25
+MINIMUM_DEGRADED_SIDE = 110
+
+
+@dataclass(frozen=True)
+class FaceView:
+    """The app's face view: `pixels` has VIEW_SIDE, and `face` is in its coordinates."""
+
+    pixels: Pixels
+    face: Square
+
+    def align_face(self) -> Pixels:
+        """Return the swap network's input."""
+        return cut_square(self.pixels, self.face.scale_side(INPUT_TO_FACE_RATIO), INPUT_SIDE)
+
+
+def create_view(pixels: Pixels, landmarks: Points) -> FaceView:
+    face = get_face_square(landmarks * np.float32(VIEW_SIDE / len(pixels)))
+    return FaceView(resize_in_steps(pixels, VIEW_SIDE, VIEW_SIDE), face)
+
+
+def compress_randomly(pixels: Pixels, random: Random) -> Pixels:
+    draw = random.random()
+    if draw < 0.55:
+        return compress_jpeg(pixels, round(random.triangular(50, 98, 85)))
+    if draw < 0.61:
+        return compress_webp(pixels, random.randint(65, 92))
+    if draw < 0.72:
+        return compress_h264(pixels, random.randint(20, 32))
+    return pixels
+
+
+def degrade_face(face: CachedFace, seed: int) -> FaceView:
+    """Recolour, reduce, retouch and compress. The label is not an input."""
+    random = Random(seed)
+    pixels = blending.shift_colours(face.pixels, random.choice([0, 0.1, 0.2]), random)
+    if random.random() < 0.35:
+        side = max(MINIMUM_DEGRADED_SIDE, round(len(pixels) * random.uniform(0.45, 0.95)))
+        interpolation = random.choice([cv2.INTER_AREA, cv2.INTER_CUBIC, cv2.INTER_LINEAR])
+        pixels = blending.resize_square(pixels, side, interpolation)
+    if random.random() < 0.06:
+        noise = np.random.default_rng(seed).standard_normal((*pixels.shape[:2], 1), np.float32)
+        pixels = cast(Pixels, (pixels + noise * random.uniform(1, 5)).clip(0, 255).astype(np.uint8))
+    pixels = compress_randomly(retouch_crop(pixels, random), random)
+    view = create_view(pixels, face.landmarks * np.float32(len(pixels) / len(face.pixels)))
+    # The app's landmarks come from a reduced picture, so they are less exact than the cache's.
+    square = view.face
+    x, y, face_side = (
+        value + square.side * random.gauss(0, 0.025) for value in (square.x, square.y, square.side)
+    )
+    return FaceView(view.pixels, Square(x, y, face_side, square.angle + random.gauss(0, 0.04)))
+
+
+def normalise_pose(landmarks: Points) -> Points:
+    matrix = get_face_square(landmarks).get_matrix()
+    return cast(Points, ((landmarks - matrix[:, 2]) @ np.linalg.inv(matrix[:, :2]).T)[::6].ravel())
+
+
+class SwapSynthesiser:
+    def __init__(self, data_directory: Path) -> None:
+        self.donor_paths = list_faces(data_directory, "train", "donor")
+        self.donor_poses = np.array(
+            [normalise_pose(read_face(path).landmarks) for path in self.donor_paths]
+        )
+
+    def draw_donor(self, face: CachedFace, random: Random) -> CachedFace:
+        distances = np.square(self.donor_poses - normalise_pose(face.landmarks)).sum(axis=1)
+        nearest_indices = distances.argsort()[:DONOR_CANDIDATE_COUNT].tolist()
+        return read_face(self.donor_paths[random.choice(nearest_indices)])
+
+    def swap_face(self, face: CachedFace, method: str, random: Random) -> CachedFace:
+        """`method` is one of SYNTHETIC_METHODS."""
+        if method == "self-blended":
+            pixels = blending.blend_with_self(face, random)
+        elif method == "one-shot":
+            pixels = blending.imitate_one_shot_swap(face, self.draw_donor(face, random), random)
+        else:
+            pixels = blending.imitate_restored_swap(face, self.draw_donor(face, random), random)
+        return CachedFace(pixels, face.landmarks)
+
+
+def select_collection(paths: list[Path], collection: str | tuple[str, ...]) -> list[Path]:
+    return [path for path in paths if path.parent.name.startswith(collection)]
+
+
+class PairSampler:
+    """Draws training pairs. A published swap is paired with a real face of its own collection."""
+
+    def __init__(self, data_directory: Path, seed: int) -> None:
+        self.random = Random(seed)
+        self.synthesiser = SwapSynthesiser(data_directory)
+        self.real_paths = list_faces(data_directory, "train", "real")
+        swapped_paths = list_faces(data_directory, "train", "swapped")
+        self.collections = {
+            method: [select_collection(paths, method) for paths in (self.real_paths, swapped_paths)]
+            for method in ("openforensics", "safl")
+        }
+        # A wholly generated face is AI too. Its counterpart is a real face that is cropped alike.
+        self.collections["generated"] = [
+            select_collection(self.real_paths, ALIGNED_REAL_SOURCES),
+            self.synthesiser.donor_paths,
+        ]
+
+    def draw_pair(self) -> tuple[FaceView, FaceView]:
+        """Return a real view and a swapped view."""
+        random = self.random
+        (method,) = random.choices(list(METHOD_PROBABILITIES), list(METHOD_PROBABILITIES.values()))
+        if method in SYNTHETIC_METHODS:
+            real = read_face(random.choice(self.real_paths))
+            if random.random() < SKIN_SMOOTHING_PROBABILITY:
+                real = blending.smooth_skin(real, random)
+            swapped = self.synthesiser.swap_face(real, method, random)
+        else:
+            real, swapped = (read_face(random.choice(paths)) for paths in self.collections[method])
+        seed = random.getrandbits(32)
+        return degrade_face(real, seed), degrade_face(swapped, seed)
