@@ -11,10 +11,9 @@ from torch import Tensor
 
 from classifier.balancing import compute_sample_weights
 from classifier.cache import Sample
-from signals.heads import SIGNAL_KEYS, fit_head, write_heads
+from signals.heads import SIGNAL_KEYS, FitSettings, fit_heads, write_heads
 
-HIDDEN_UNIT_COUNT = 48
-STEP_COUNT = 6000
+FIT_SETTINGS = FitSettings(hidden_unit_count=48, step_count=10_000, joint_loss_weight=0.7)
 
 
 def read_split(directory: Path) -> tuple[list[Sample], dict[str, Tensor]]:
@@ -32,12 +31,12 @@ def get_labels(samples: list[Sample]) -> Tensor:
     return torch.tensor([float(sample["label"] == "ai") for sample in samples])
 
 
-def format_auc_by_condition(samples: list[Sample], logits: Tensor) -> str:
+def format_auc_by_condition(samples: list[Sample], scores: Tensor) -> str:
     labels = get_labels(samples)
     cells = []
     for condition in ("original", "social", "screen"):
         mask = torch.tensor([sample["condition"] == condition for sample in samples])
-        cells.append(f"{condition} {roc_auc_score(labels[mask], logits[mask]):.3f}")
+        cells.append(f"{condition} {roc_auc_score(labels[mask], scores[mask]):.3f}")
     return ", ".join(cells)
 
 
@@ -52,11 +51,11 @@ def main() -> None:
     tuning_samples, tuning_features = read_split(arguments.feature_directory / "tuning")
     labels, weights = get_labels(samples), torch.from_numpy(compute_sample_weights(samples))
 
-    heads = {}
-    for key in SIGNAL_KEYS:
-        heads[key] = fit_head(features[key], labels, weights, HIDDEN_UNIT_COUNT, STEP_COUNT)
-        logits = heads[key].compute_logits(tuning_features[key])
-        print(f"{key}: tuning AUC per crop: {format_auc_by_condition(tuning_samples, logits)}")
+    heads = fit_heads(features, labels, weights, FIT_SETTINGS)
+    scores = {key: heads[key].compute_logits(tuning_features[key]).sigmoid() for key in heads}
+    scores["mean"] = torch.stack(list(scores.values())).mean(0)
+    for key, values in scores.items():
+        print(f"{key}: tuning AUC per crop: {format_auc_by_condition(tuning_samples, values)}")
     write_heads(heads, arguments.output_path)
 
 

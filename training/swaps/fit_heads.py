@@ -12,14 +12,13 @@ import numpy as np
 import torch
 from torch import Tensor
 
-from signals.heads import SIGNAL_KEYS, fit_head, write_heads
+from signals.heads import SIGNAL_KEYS, FitSettings, fit_heads, write_heads
 from swaps.pairs import FaceView, PairSampler
 from swaps.tuning import draw_tuning_faces, format_auc_by_group
 
 PROJECT_DIRECTORY = Path(__file__).parents[2]
 FEATURE_COMMAND = ["npx", "tsx", "scripts/signals/streamFaceFeatures.ts"]
-HIDDEN_UNIT_COUNT = 16
-STEP_COUNT = 1200
+FIT_SETTINGS = FitSettings(hidden_unit_count=16, step_count=1200, joint_loss_weight=0)
 
 
 def compute_features(views: Iterable[FaceView]) -> dict[str, Tensor]:
@@ -56,10 +55,8 @@ def main() -> None:
     tuning_faces = draw_tuning_faces(arguments.data_directory)
     tuning_features = compute_features(face.create_view() for face in tuning_faces)
 
-    heads = {}
+    heads = fit_heads(features, labels, torch.ones_like(labels), FIT_SETTINGS)
     for key in SIGNAL_KEYS:
-        weights = torch.ones_like(labels)
-        heads[key] = fit_head(features[key], labels, weights, HIDDEN_UNIT_COUNT, STEP_COUNT)
         logits = heads[key].compute_logits(tuning_features[key])
         print(f"{key}: tuning AUC per face: {format_auc_by_group(tuning_faces, logits)}")
     write_heads(heads, arguments.output_path)
