@@ -16,8 +16,8 @@ from swaps.tuning import draw_tuning_faces, format_auc_by_group
 
 OPSET_VERSION = 17
 MAXIMUM_BYTE_COUNT = 4_000_000
-# Training rounds the aligned face to bytes, and the graph does not.
-LOGIT_TOLERANCE = 0.5
+# OpenCV and ONNX Runtime interpolate some pixels one grey level apart.
+LOGIT_TOLERANCE = 0.2
 VERIFIED_FACE_COUNT = 8
 
 
@@ -56,10 +56,10 @@ def main() -> None:
     faces = draw_tuning_faces(arguments.data_directory)
     session = open_session(arguments.output_path)
     logits = [run_graph(session, face.create_view()) for face in faces]
+    print(f"tuning AUC per face: {format_auc_by_group(faces, logits)}")
     aligned = [face.create_view().align_face() for face in faces[:VERIFIED_FACE_COUNT]]
     expected = network(torch.from_numpy(np.array(aligned))).detach().numpy()
     np.testing.assert_allclose(logits[:VERIFIED_FACE_COUNT], expected, atol=LOGIT_TOLERANCE)
-    print(f"tuning AUC per face: {format_auc_by_group(faces, logits)}")
 
 
 if __name__ == "__main__":

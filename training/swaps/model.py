@@ -42,7 +42,8 @@ class AligningSwapNetwork(nn.Module):
         face = functional.grid_sample(
             planes, (grid + transform[0, :, 2])[None], padding_mode="border", align_corners=False
         )
-        logit: Tensor = self.network(face.permute(0, 2, 3, 1))
+        # Training sees bytes, and the residual channels amplify a fraction of a grey level.
+        logit: Tensor = self.network(face.round().permute(0, 2, 3, 1))
         return logit
 
 
