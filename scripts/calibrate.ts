@@ -17,10 +17,8 @@ import { groupBy, limitPerSource, readLabels, type LabelledFile } from './evalua
 import { exitWithError, parsePositiveInteger, resolveArgumentPath } from './node/commandLine';
 import { MODEL_DIRECTORY } from './node/nodeModelRuntime';
 
-const STILL_PRIOR_STRENGTH = 0.003;
-const FACE_PRIOR_STRENGTH = 0.001;
 /** There are far fewer clips than images, so DEEP stays close to the still-image calibration. */
-const DEEP_PRIOR_STRENGTH = 0.1;
+const PRIOR_STRENGTHS = { still: 0.003, face: 0.001, deep: 0.1 };
 /** The face heads are trained on equal classes, but about one face in twenty is swapped. */
 const FACE_PRIOR_OFFSET = -3;
 
@@ -61,17 +59,28 @@ function fitCalibration({
     social: createSamples(social),
     screen: createSamples(screen),
   };
-  const still = fitScales(imageSamples, createPrior(STILL_SIGNAL_KEYS), STILL_PRIOR_STRENGTH);
-  const facePrior = createPrior(STILL_SIGNAL_KEYS, FACE_PRIOR_OFFSET);
-  const swapSamples = createSamples(swaps);
-  const face = fitFaceScales(imageSamples, swapSamples, still, facePrior, FACE_PRIOR_STRENGTH);
+  const prior = {
+    still: fitScales(imageSamples, createPrior(STILL_SIGNAL_KEYS), PRIOR_STRENGTHS.still),
+    face: createPrior(STILL_SIGNAL_KEYS, FACE_PRIOR_OFFSET),
+  };
+  const { still, face } = fitFaceScales(imageSamples, createSamples(swaps), prior, PRIOR_STRENGTHS);
 
   const deepClips = clips.filter(({ measurements }) =>
     measurements.videoScores.some(({ applicable }) => applicable),
   );
   const deepPrior = { ...still, ...createPrior(VIDEO_SIGNAL_KEYS) };
-  const deep = fitScales({ clips: createSamples(deepClips) }, deepPrior, DEEP_PRIOR_STRENGTH, face);
+  const deep = fitScales(
+    { clips: createSamples(deepClips) },
+    deepPrior,
+    PRIOR_STRENGTHS.deep,
+    face,
+  );
   return roundScales({ still, deep, face });
+}
+
+/** Groups the files by the name of their source without its last word: `dfdc-ai`, `dfdc-real`. */
+function groupSwaps(swaps: MeasuredFile[]): Record<string, MeasuredFile[]> {
+  return Object.fromEntries(groupBy(swaps, ({ source }) => source.replace(/-[^-]*$/, ' swaps')));
 }
 
 async function calibrateSignals(
@@ -97,7 +106,8 @@ async function calibrateSignals(
     path.join(MODEL_DIRECTORY, 'calibration.json'),
     `${JSON.stringify(calibration, null, 2)}\n`,
   );
-  printFigures(files, scales);
+  const { swaps, ...filesByCondition } = files;
+  printFigures({ ...filesByCondition, ...groupSwaps(swaps) }, scales);
   console.log(
     `Wrote the calibration of model ${calibration.modelVersion}. Run npm run evaluate next.`,
   );

@@ -68,43 +68,61 @@ export function fitScales<Key extends SignalKey>(
     computeMean(
       summariseConditions(samplesByCondition, scales, faceScales).map(({ loss }) => loss),
     );
-  return searchScales(computeLoss, prior, priorStrength);
+  return searchScales(computeLoss, { prior, priorStrength });
+}
+
+export interface StillScales<Key extends SignalKey> {
+  still: Scales<Key>;
+  face: Scales<Key>;
 }
 
 /**
- * Fits the face logits' scales for `swapSamples`, with the whole-picture `scales` fixed. On the
- * ordinary pictures of `samplesByCondition`, faces may neither lower the balanced accuracy, nor
- * exceed a false-verdict limit, nor make more than a few real portraits UNCLEAR.
+ * Fits the face logits' scales for `swapSamples`, and adjusts `prior.still`, which was fitted with
+ * faces ignored, to them. On the ordinary pictures of `samplesByCondition`, the result may neither
+ * have a lower balanced accuracy than `prior.still`, nor make more than a few real faces UNCLEAR.
  */
 export function fitFaceScales<Key extends SignalKey>(
   samplesByCondition: SamplesByCondition,
   swapSamples: CalibrationSample[],
-  scales: Scales<Key>,
-  prior: Scales<Key>,
-  priorStrength: number,
-): Scales<Key> {
-  const withoutFaces = summariseConditions(samplesByCondition, scales);
+  prior: StillScales<Key>,
+  priorStrengths: Record<keyof StillScales<Key>, number>,
+): StillScales<Key> {
+  const withoutFaces = summariseConditions(samplesByCondition, prior.still);
   const maxErrorShare = computeMean(withoutFaces.map(({ exactErrorShare }) => exactErrorShare));
   const realFaces = [...Object.values(samplesByCondition).flat(), ...swapSamples].filter(
     (sample) => sample.label === 'real' && hasFace(sample),
   );
-  const getRealFaceShare = (threshold: number, faceScales?: PartialScales): number =>
-    computeMean(
-      realFaces.map((sample) => getSoftStep(computePAi(sample, scales, faceScales) - threshold)),
-    );
-  const maxUnclearRealFaces = getRealFaceShare(0.4) + MAX_REAL_FACES_MADE_UNCLEAR;
-  const maxAiGeneratedRealFaces = Math.max(getRealFaceShare(0.8), MAX_REAL_CALLED_AI_GENERATED);
-
-  function computeLoss(faceScales: Scales<Key>): number {
-    const conditions = summariseConditions(samplesByCondition, scales, faceScales);
-    const swaps = summariseScores(swapSamples, (sample) => computePAi(sample, scales, faceScales));
-    const errorShare = computeMean(conditions.map(({ exactErrorShare }) => exactErrorShare));
-    const limitExcess =
-      getExcess(errorShare, maxErrorShare) +
-      getExcess(getRealFaceShare(0.4, faceScales), maxUnclearRealFaces) +
-      getExcess(getRealFaceShare(0.8, faceScales), maxAiGeneratedRealFaces);
-    const conditionLoss = computeMean(conditions.map(({ loss }) => loss));
-    return swaps.logLoss + conditionLoss + LIMIT_PENALTY * limitExcess;
+  function summariseRealFaces(still: PartialScales, face?: PartialScales): number[] {
+    const scores = realFaces.map((sample) => computePAi(sample, still, face));
+    return [0.4, 0.8].map((limit) => computeMean(scores.map((pAi) => getSoftStep(pAi - limit))));
   }
-  return searchScales(computeLoss, prior, priorStrength);
+  const [baseUnclearShare, baseAiGeneratedShare] = summariseRealFaces(prior.still);
+
+  function computeLoss({ still, face }: StillScales<Key>, penalty: number): number {
+    const conditions = summariseConditions(samplesByCondition, still, face);
+    const swaps = summariseScores(swapSamples, (sample) => computePAi(sample, still, face));
+    const errorShare = computeMean(conditions.map(({ exactErrorShare }) => exactErrorShare));
+    const [unclearShare, aiGeneratedShare] = summariseRealFaces(still, face);
+    const excess =
+      getExcess(errorShare, maxErrorShare) +
+      getExcess(unclearShare, baseUnclearShare + MAX_REAL_FACES_MADE_UNCLEAR) +
+      getExcess(aiGeneratedShare, Math.max(baseAiGeneratedShare, MAX_REAL_CALLED_AI_GENERATED));
+    return swaps.logLoss + computeMean(conditions.map(({ loss }) => loss)) + penalty * excess;
+  }
+
+  // At the full penalty the first misclassified picture would end the search, so it rises in steps.
+  let { still, face } = prior;
+  for (const penalty of [TARGET_PENALTY, LIMIT_PENALTY / 8, LIMIT_PENALTY]) {
+    face = searchScales((scales) => computeLoss({ still, face: scales }, penalty), {
+      prior: prior.face,
+      priorStrength: priorStrengths.face,
+      start: face,
+    });
+    still = searchScales((scales) => computeLoss({ still: scales, face }, penalty), {
+      prior: prior.still,
+      priorStrength: priorStrengths.still,
+      start: still,
+    });
+  }
+  return { still, face };
 }

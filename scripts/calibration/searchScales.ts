@@ -35,14 +35,18 @@ function listNeighbours<Key extends SignalKey>(scales: Scales<Key>, step: number
   );
 }
 
-/**
- * Minimises `computeLoss` by pattern search from `prior`. `priorStrength` scales a penalty on the
- * squared distance from `prior`, which keeps a few tuning sources from deciding the result.
- */
+interface SearchOptions<Key extends SignalKey> {
+  prior: Scales<Key>;
+  /** Scales a penalty on the squared distance from `prior`, so that no few sources decide. */
+  priorStrength: number;
+  /** Defaults to `prior`. */
+  start?: Scales<Key>;
+}
+
+/** Minimises `computeLoss` by pattern search. */
 export function searchScales<Key extends SignalKey>(
   computeLoss: (scales: Scales<Key>) => number,
-  prior: Scales<Key>,
-  priorStrength: number,
+  { prior, priorStrength, start = prior }: SearchOptions<Key>,
 ): Scales<Key> {
   function computePenalisedLoss(scales: Scales<Key>): number {
     let loss = computeLoss(scales);
@@ -53,7 +57,7 @@ export function searchScales<Key extends SignalKey>(
     return loss;
   }
 
-  let best = { scales: prior, loss: computePenalisedLoss(prior) };
+  let best = { scales: start, loss: computePenalisedLoss(start) };
   for (const step of SEARCH_STEPS) {
     let previous;
     do {

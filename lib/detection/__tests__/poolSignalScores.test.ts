@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, double, property } from 'fast-check';
 
 import { convertToLogit } from '../calibration';
 import { poolSignalScores, type Measurements, type StillLogits } from '../poolSignalScores';
@@ -75,11 +75,11 @@ test('averages the face logits over frames, so that one frame does not decide', 
 });
 
 test('keeps a score between its value without the face and 1, for any face logit', () => {
-  const probability = fc.double({ min: 0, max: 1, noNaN: true });
-  const logit = fc.double({ min: -1000, max: 1000, noNaN: true });
+  const probability = double({ min: 0, max: 1, noNaN: true });
+  const logit = double({ min: -1000, max: 1000, noNaN: true });
 
-  fc.assert(
-    fc.property(probability, logit, (cropScore, faceLogit) => {
+  assert(
+    property(probability, logit, (cropScore, faceLogit) => {
       const logitsByCrop = [[createLogits(cropScore)]];
       const faceLogits = [fillKeys(STILL_SIGNAL_KEYS, faceLogit)];
 

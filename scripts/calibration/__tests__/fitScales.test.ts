@@ -56,30 +56,31 @@ describe('fitFaceScales', () => {
   function fitWithPortrait(portrait: CalibrationSample) {
     const original = [portrait, ...createSamples('ai', [2])];
     const swaps = [swap, ...createSamples('real', [-2], -2)];
-    return fitFaceScales({ original }, swaps, IDENTITY, FACE_PRIOR, 0.001);
+    const prior = { still: IDENTITY, face: FACE_PRIOR };
+    return fitFaceScales({ original }, swaps, prior, { still: 0.003, face: 0.001 });
   }
 
   it('raises a swap above 0.5 when real portraits have low face logits', () => {
     const [portrait] = createSamples('real', [-2], -2);
 
-    const faceScales = fitWithPortrait(portrait);
+    const { still, face } = fitWithPortrait(portrait);
 
-    expect(computePAi(swap, IDENTITY, faceScales)).toBeGreaterThan(0.5);
+    expect(computePAi(swap, still, face)).toBeGreaterThan(0.5);
   });
 
   it('keeps a real portrait out of UNCLEAR when its face logit equals that of a swap', () => {
     const [portrait] = createSamples('real', [-2], 2);
 
-    const faceScales = fitWithPortrait(portrait);
+    const { still, face } = fitWithPortrait(portrait);
 
-    expect(computePAi(portrait, IDENTITY, faceScales)).toBeLessThanOrEqual(0.4);
+    expect(computePAi(portrait, still, face)).toBeLessThanOrEqual(0.4);
   });
 
   it('does not move a correct real portrait across 0.5', () => {
     const [portrait] = createSamples('real', [-0.1], 1.5);
 
-    const faceScales = fitWithPortrait(portrait);
+    const { still, face } = fitWithPortrait(portrait);
 
-    expect(computePAi(portrait, IDENTITY, faceScales)).toBeLessThan(0.5);
+    expect(computePAi(portrait, still, face)).toBeLessThan(0.5);
   });
 });
