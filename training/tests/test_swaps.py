@@ -39,12 +39,13 @@ def test_a_synthetic_swap_changes_the_face_and_keeps_the_corners(
     face: CachedFace, seed: int
 ) -> None:
     square = get_face_square(face.landmarks)
+    donor = CachedFace(face.pixels[:, ::-1].copy(), face.landmarks)
     random = Random(seed)
 
     for swapped in (
         blending.blend_with_self(face, random),
-        blending.imitate_one_shot_swap(face, face, random),
-        blending.imitate_restored_swap(face, face, random),
+        blending.imitate_one_shot_swap(face, donor, random),
+        blending.imitate_restored_swap(face, donor, random),
     ):
         difference = np.abs(swapped.astype(int) - face.pixels).astype(np.uint8)
         assert cut_square(difference, square.scale_side(0.5), 32).mean() > 1
