@@ -59,11 +59,11 @@ function fitCalibration({
     social: createSamples(social),
     screen: createSamples(screen),
   };
-  const prior = {
-    still: fitScales(imageSamples, createPrior(STILL_SIGNAL_KEYS), PRIOR_STRENGTHS.still),
-    face: createPrior(STILL_SIGNAL_KEYS, FACE_PRIOR_OFFSET),
-  };
-  const { still, face } = fitFaceScales(imageSamples, createSamples(swaps), prior, PRIOR_STRENGTHS);
+  const still = fitScales(imageSamples, createPrior(STILL_SIGNAL_KEYS), PRIOR_STRENGTHS.still);
+  const face = fitFaceScales(imageSamples, createSamples(swaps), still, {
+    prior: createPrior(STILL_SIGNAL_KEYS, FACE_PRIOR_OFFSET),
+    priorStrength: PRIOR_STRENGTHS.face,
+  });
 
   const deepClips = clips.filter(({ measurements }) =>
     measurements.videoScores.some(({ applicable }) => applicable),

@@ -24,6 +24,8 @@ const MAX_REAL_FACES_MADE_UNCLEAR = 0.03;
 /** The loss per unit of excess. The limits come before the targets, and both before the log loss. */
 const LIMIT_PENALTY = 40;
 const TARGET_PENALTY = 1;
+const OFFSET_BACKOFF_STEP = 0.1;
+const ROUNDING_TOLERANCE = 1e-9;
 
 function getExcess(value: number, limit: number): number {
   return Math.max(0, value - limit);
@@ -71,58 +73,59 @@ export function fitScales<Key extends SignalKey>(
   return searchScales(computeLoss, { prior, priorStrength });
 }
 
-export interface StillScales<Key extends SignalKey> {
-  still: Scales<Key>;
-  face: Scales<Key>;
+function lowerOffsets<Key extends SignalKey>(scales: Scales<Key>): Scales<Key> {
+  const lowered = { ...scales };
+  for (const key of Object.keys(scales) as Key[]) {
+    lowered[key] = { ...scales[key], offset: scales[key].offset - OFFSET_BACKOFF_STEP };
+  }
+  return lowered;
 }
 
 /**
- * Fits the face logits' scales for `swapSamples`, and adjusts `prior.still`, which was fitted with
- * faces ignored, to them. On the ordinary pictures of `samplesByCondition`, the result may neither
- * have a lower balanced accuracy than `prior.still`, nor make more than a few real faces UNCLEAR.
+ * Fits the face logits' scales for `swapSamples`, with the whole-picture scales `still` fixed. On
+ * the ordinary pictures of `samplesByCondition`, faces never lower the balanced accuracy, and are
+ * penalised for making more than a few real portraits UNCLEAR or AI GENERATED.
  */
 export function fitFaceScales<Key extends SignalKey>(
   samplesByCondition: SamplesByCondition,
   swapSamples: CalibrationSample[],
-  prior: StillScales<Key>,
-  priorStrengths: Record<keyof StillScales<Key>, number>,
-): StillScales<Key> {
-  const withoutFaces = summariseConditions(samplesByCondition, prior.still);
-  const maxErrorShare = computeMean(withoutFaces.map(({ exactErrorShare }) => exactErrorShare));
+  still: Scales<Key>,
+  { prior, priorStrength }: { prior: Scales<Key>; priorStrength: number },
+): Scales<Key> {
   const realFaces = [...Object.values(samplesByCondition).flat(), ...swapSamples].filter(
     (sample) => sample.label === 'real' && hasFace(sample),
   );
-  function summariseRealFaces(still: PartialScales, face?: PartialScales): number[] {
-    const scores = realFaces.map((sample) => computePAi(sample, still, face));
-    return [0.4, 0.8].map((limit) => computeMean(scores.map((pAi) => getSoftStep(pAi - limit))));
-  }
-  const [baseUnclearShare, baseAiGeneratedShare] = summariseRealFaces(prior.still);
-
-  function computeLoss({ still, face }: StillScales<Key>, penalty: number): number {
+  function summarise(face?: PartialScales) {
     const conditions = summariseConditions(samplesByCondition, still, face);
+    const scores = realFaces.map((sample) => computePAi(sample, still, face));
+    return {
+      loss: computeMean(conditions.map(({ loss }) => loss)),
+      errorShare: computeMean(conditions.map(({ exactErrorShare }) => exactErrorShare)),
+      unclearRealFaces: computeMean(scores.map((pAi) => getSoftStep(pAi - 0.4))),
+      aiGeneratedRealFaces: computeMean(scores.map((pAi) => getSoftStep(pAi - 0.8))),
+    };
+  }
+  const baseline = summarise();
+
+  function computeLoss(face: Scales<Key>, penalty: number): number {
+    const { loss, errorShare, unclearRealFaces, aiGeneratedRealFaces } = summarise(face);
     const swaps = summariseScores(swapSamples, (sample) => computePAi(sample, still, face));
-    const errorShare = computeMean(conditions.map(({ exactErrorShare }) => exactErrorShare));
-    const [unclearShare, aiGeneratedShare] = summariseRealFaces(still, face);
     const excess =
-      getExcess(errorShare, maxErrorShare) +
-      getExcess(unclearShare, baseUnclearShare + MAX_REAL_FACES_MADE_UNCLEAR) +
-      getExcess(aiGeneratedShare, Math.max(baseAiGeneratedShare, MAX_REAL_CALLED_AI_GENERATED));
-    return swaps.logLoss + computeMean(conditions.map(({ loss }) => loss)) + penalty * excess;
+      getExcess(errorShare, baseline.errorShare) +
+      getExcess(unclearRealFaces, baseline.unclearRealFaces + MAX_REAL_FACES_MADE_UNCLEAR) +
+      getExcess(aiGeneratedRealFaces, MAX_REAL_CALLED_AI_GENERATED);
+    return swaps.logLoss + loss + penalty * excess;
   }
 
   // At the full penalty the first misclassified picture would end the search, so it rises in steps.
-  let { still, face } = prior;
-  for (const penalty of [TARGET_PENALTY, LIMIT_PENALTY / 8, LIMIT_PENALTY]) {
-    face = searchScales((scales) => computeLoss({ still, face: scales }, penalty), {
-      prior: prior.face,
-      priorStrength: priorStrengths.face,
-      start: face,
-    });
-    still = searchScales((scales) => computeLoss({ still: scales, face }, penalty), {
-      prior: prior.still,
-      priorStrength: priorStrengths.still,
-      start: still,
-    });
+  let face = prior;
+  for (const penalty of [TARGET_PENALTY, LIMIT_PENALTY]) {
+    const options = { prior, priorStrength, start: face };
+    face = searchScales((scales) => computeLoss(scales, penalty), options);
   }
-  return { still, face };
+  // The error count has plateaus, on which the search can stop short of the limit.
+  while (summarise(face).errorShare > baseline.errorShare + ROUNDING_TOLERANCE) {
+    face = lowerOffsets(face);
+  }
+  return face;
 }
