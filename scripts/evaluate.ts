@@ -45,7 +45,7 @@ async function evaluateLabels(csvPath: string, options: Options): Promise<void> 
   let conditions: ConditionReports = {};
   for (const condition of options.condition) {
     conditions[condition] = createConditionReport(
-      await scanLabelledFiles(files, condition, options),
+      await scanLabelledFiles(files, condition, options.jobs),
     );
     if (options.output) conditions = mergeIntoFile(resolveArgumentPath(options.output), conditions);
   }

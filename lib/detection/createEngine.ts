@@ -1,15 +1,11 @@
-import shippedCalibration from '@/assets/models/calibration.json';
+import calibration from '@/assets/models/calibration.json';
 
-import type { Calibration } from './calibration';
 import type { Engine } from './Engine';
 import type { ModelRuntime } from './modelRuntime';
 import { poolSignalScores } from './poolSignalScores';
 import { SignalMeter } from './SignalMeter';
 
-export function createEngine(
-  runtime: ModelRuntime,
-  calibration: Calibration = shippedCalibration,
-): Engine {
+export function createEngine(runtime: ModelRuntime): Engine {
   const meter = new SignalMeter(runtime);
   return {
     modelVersion: calibration.modelVersion,

@@ -12,17 +12,20 @@ export const CONTENT_SIDE = 160;
 export const TILE_SIDE = 64;
 export const TILE_BYTE_LENGTH = TILE_SIDE * TILE_SIDE * 4;
 
+const SCALED_SIDE = 320;
 const TILES_PER_AXIS = 3;
 /** Tiles start on the grid of JPEG macroblocks, which is also that of latent diffusion decoders. */
 const TILE_ALIGNMENT_PX = 16;
 const MAX_SHORT_SIDE_PX = 1536;
 
-/** The two views of one crop, as RGBA bytes. */
+/** The three views of one crop, as RGBA bytes. */
 export interface CropViews {
   /** The whole crop at `CONTENT_SIDE`: composition, colour and light. */
   content: Uint8Array;
   /** Consecutive unscaled tiles of `TILE_SIDE`: the fine traces that resizing erases. */
   tiles: Uint8Array;
+  /** Tiles of the crop at `SCALED_SIDE`: texture, at the same scale whatever the resolution. */
+  scaledTiles: Uint8Array;
 }
 
 /** Halves `size` until its short side is at most `MAX_SHORT_SIDE_PX`. */
@@ -67,10 +70,16 @@ async function readViews(
   // A crop smaller than one tile is enlarged to it.
   const side = Math.max(crop.width, TILE_SIDE);
   const unscaled = await image.readRegion(crop, { width: side, height: side });
+  const scaled = await image.readRegion(crop, { width: SCALED_SIDE, height: SCALED_SIDE });
   const content = await image.readRegion(crop, { width: CONTENT_SIDE, height: CONTENT_SIDE });
   const columnOffsets = getTileOffsets(crop.x - region.x, side);
   const rowOffsets = getTileOffsets(crop.y - region.y, side);
-  return { content: content.data, tiles: cutTiles(unscaled, columnOffsets, rowOffsets) };
+  const scaledOffsets = getTileOffsets(0, SCALED_SIDE);
+  return {
+    content: content.data,
+    tiles: cutTiles(unscaled, columnOffsets, rowOffsets),
+    scaledTiles: cutTiles(scaled, scaledOffsets, scaledOffsets),
+  };
 }
 
 /** Calls `visit` with the views of each of `cropIndices` in turn, so one crop is held at a time. */

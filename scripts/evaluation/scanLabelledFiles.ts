@@ -4,8 +4,6 @@ import path from 'node:path';
 import { Presets, SingleBar } from 'cli-progress';
 import workerpool from 'workerpool';
 
-import type { Calibration } from '@/lib/detection/calibration';
-
 import type { ScanCondition } from './conditions';
 import type { ScannedFile } from './createConditionReport';
 import type { LabelledFile } from './labels';
@@ -17,7 +15,7 @@ const LOG_INTERVAL_MS = 30_000;
 export async function scanLabelledFiles(
   files: LabelledFile[],
   condition: ScanCondition,
-  { jobs = availableParallelism(), calibration }: { jobs?: number; calibration?: Calibration },
+  jobs = availableParallelism(),
 ): Promise<ScannedFile[]> {
   const pool = workerpool.pool(path.join(__dirname, 'scanWorker.ts'), {
     workerType: 'process',
@@ -33,11 +31,7 @@ export async function scanLabelledFiles(
   try {
     return await Promise.all(
       files.map(async (file) => {
-        const record = await pool.exec<typeof scanFile>('scanFile', [
-          file.path,
-          condition,
-          calibration,
-        ]);
+        const record = await pool.exec<typeof scanFile>('scanFile', [file.path, condition]);
         bar.increment();
         return { ...file, record };
       }),

@@ -13,7 +13,11 @@ from classifier.cache import Sample
 
 CONTENT_FACTORS = {"photo": 1.5, "face": 0.9, "mixed": 1.0, "art": 0.6, "graphic": 0.5}
 LEGACY_GENERATORS = re.compile(r"sd1|sd2|stable diffusion|stylegan|deepfloyd|kandinsky")
-MODERN_GENERATORS = re.compile(r"banana|gpt|flux|midjourney|seedream|grok|dall-e|qwen|z-image|wan")
+MODERN_GENERATORS = re.compile(
+    r"banana|gpt|flux|midjourney|seedream|grok|dall-e|qwen|z-image|wan|ideogram|imagen|recraft|v0"
+)
+# Beyond this count, more files of one source add little variety.
+MAXIMUM_WEIGHTED_FILE_COUNT = 400
 MIXED_PHOTO_PERCENTAGE = 65
 SIZE_BIN_EDGES = (300, 420, 560, 700, 900, 1150)
 QUALITY_BIN_EDGES = (1, 70, 79, 87, 93)
@@ -28,7 +32,8 @@ def compute_source_weight(file_count: int, generator: str, content: str) -> floa
         generator_factor = 0.45
     elif MODERN_GENERATORS.search(generator):
         generator_factor = 1.5
-    return float(np.sqrt(file_count)) * CONTENT_FACTORS[content] * generator_factor
+    size_factor = float(np.sqrt(min(file_count, MAXIMUM_WEIGHTED_FILE_COUNT)))
+    return size_factor * CONTENT_FACTORS[content] * generator_factor
 
 
 def get_content_kind(sample: Sample) -> str:

@@ -20,7 +20,15 @@ from classifier.balancing import compute_source_weight
 from classifier.cache import TILE_COUNT, Sample, write_shard
 from classifier.codecs import Encoding, read_encoding
 from classifier.degradation import CONDITION_PROBABILITIES, draw_crop
-from classifier.preprocessing import TILE_ALIGNMENT, TILE_SIDE, Pixels, read_pixels, reduce_content
+from classifier.preprocessing import (
+    CONTENT_SIDE,
+    SCALED_SIDE,
+    TILE_ALIGNMENT,
+    TILE_SIDE,
+    Pixels,
+    read_pixels,
+    scale_crop,
+)
 from corpus.labels import LabelRow, read_rows
 
 EVALUATION_CONDITIONS = ["original", "social", "screen"]
@@ -79,7 +87,7 @@ def cut_random_tiles(crop: Pixels, random: Random) -> Pixels:
 
 def draw_samples(
     jobs: tuple[Job, ...], labels_directory: Path, random: Random, jitter: float
-) -> Iterator[tuple[Sample, Pixels, Pixels]]:
+) -> Iterator[tuple[Sample, dict[str, Pixels]]]:
     for job in jobs:
         try:
             frames, encoding = decode_job(job, labels_directory)
@@ -95,8 +103,12 @@ def draw_samples(
                 "codec": crop.encoding.codec,
                 "quality": crop.encoding.quality,
             }
-            tiles = cut_random_tiles(crop.pixels, random)
-            yield cast(Sample, sample), reduce_content(crop.pixels), tiles
+            views = {
+                "content": scale_crop(crop.pixels, CONTENT_SIDE),
+                "tiles": cut_random_tiles(crop.pixels, random),
+                "scaled_tiles": cut_random_tiles(scale_crop(crop.pixels, SCALED_SIDE), random),
+            }
+            yield cast(Sample, sample), views
 
 
 def build_shard(data_directory: Path, split: str, name: str, jobs: tuple[Job, ...]) -> None:

@@ -29,6 +29,8 @@ CONDITION_PROBABILITIES = {
     "screen": 0.15,
     "h264": 0.04,
 }
+# The app reads these from the screen, so they end scaled to its width.
+DISPLAYED_CONDITIONS = ("screen", "h264", "clip")
 MINIMUM_SHORT_SIDE = 224
 SCREEN_WIDTH = 1080
 RESIZE_FILTERS = (
@@ -107,15 +109,16 @@ def degrade_for_web(crop: Pixels, short_side: int, random: Random) -> tuple[Pixe
 def draw_crop(
     pixels: Pixels, encoding: Encoding, condition: str, random: Random, jitter: float
 ) -> DegradedCrop:
-    """Return a random crop under `condition`; `original` and `clip` leave the pixels unchanged.
+    """Return a random crop under `condition`; `original` leaves the pixels unchanged.
 
-    `jitter` is the probability that `social` and `screen` vary their nominal size and quality.
+    `jitter` is the probability that the nominal size and quality of a condition vary.
     """
     crop = cut_random_crop(pixels, random)
     short_side = min(pixels.shape[:2])
     is_jittered = random.random() < jitter
     size_factor = random.uniform(0.7, 1.4) if is_jittered else 1
     quality_offset = random.randint(-25, 12) if is_jittered else 0
+    screen_short_side = short_side * SCREEN_WIDTH * min(size_factor, 1) / pixels.shape[1]
     if condition == "web":
         crop, encoding = degrade_for_web(crop, short_side, random)
     elif condition == "social":
@@ -124,10 +127,11 @@ def draw_crop(
         crop = compress_jpeg(crop, encoding.quality)
     elif condition == "screen":
         encoding = Encoding("screen", 80 + quality_offset)
-        scale = SCREEN_WIDTH * min(size_factor, 1) / pixels.shape[1]
-        crop = resize_crop(compress_jpeg(crop, encoding.quality), short_side * scale, random)
+        crop = compress_jpeg(crop, encoding.quality)
     elif condition == "h264":
         encoding = Encoding("h264")
         crop = resize_crop(crop, min(random.choice([360, 480, 720]), short_side), random)
         crop = compress_h264(crop, random.randint(22, 34))
+    if condition in DISPLAYED_CONDITIONS:
+        crop = resize_crop(crop, screen_short_side, random)
     return DegradedCrop(crop, encoding, round(len(crop) / CROP_FRACTION))

@@ -7,22 +7,21 @@ import numpy as np
 import onnxruntime
 import torch
 
-from classifier.model import Classifier, load_classifier
+from classifier.model import BRANCH_NAMES_BY_VIEW, Classifier, load_classifier
 from classifier.preprocessing import CONTENT_SIDE, TILE_SIDE
 
+INPUT_NAMES = list(BRANCH_NAMES_BY_VIEW)
 OPSET_VERSION = 17
 MAXIMUM_BYTE_COUNT = 10_000_000
 LOGIT_TOLERANCE = 1e-3
 
 
-def draw_inputs(crop_count: int, tile_count: int) -> tuple[torch.Tensor, torch.Tensor]:
-    """Return low-contrast RGBA noise in the shapes of `content` and `tiles`."""
+def draw_inputs(crop_count: int, tile_count: int) -> tuple[torch.Tensor, ...]:
+    """Return low-contrast RGBA noise in the shapes of INPUT_NAMES."""
     content_shape = (crop_count, CONTENT_SIDE, CONTENT_SIDE, 4)
     tiles_shape = (crop_count, tile_count, TILE_SIDE, TILE_SIDE, 4)
-    return (
-        torch.randint(100, 140, content_shape, dtype=torch.uint8),
-        torch.randint(100, 140, tiles_shape, dtype=torch.uint8),
-    )
+    shapes = (content_shape, tiles_shape, tiles_shape)
+    return tuple(torch.randint(100, 140, shape, dtype=torch.uint8) for shape in shapes)
 
 
 def export_classifier(classifier: Classifier, output_path: Path) -> None:
@@ -30,9 +29,14 @@ def export_classifier(classifier: Classifier, output_path: Path) -> None:
         classifier,
         draw_inputs(crop_count=5, tile_count=9),
         output_path,
-        input_names=["content", "tiles"],
+        input_names=INPUT_NAMES,
         output_names=["logit"],
-        dynamic_axes={"content": {0: "N"}, "tiles": {0: "N", 1: "T"}, "logit": {0: "N"}},
+        dynamic_axes={
+            "content": {0: "N"},
+            "tiles": {0: "N", 1: "T"},
+            "scaled_tiles": {0: "N", 1: "T"},
+            "logit": {0: "N"},
+        },
         opset_version=OPSET_VERSION,
         dynamo=False,  # The dynamo exporter starts at opset 18.
     )
@@ -43,10 +47,11 @@ def verify_export(classifier: Classifier, model_path: Path) -> None:
     byte_count = model_path.stat().st_size
     if byte_count > MAXIMUM_BYTE_COUNT:
         raise ValueError(f"{model_path} has {byte_count} bytes, over {MAXIMUM_BYTE_COUNT}")
-    content, tiles = draw_inputs(crop_count=2, tile_count=4)
+    inputs = draw_inputs(crop_count=2, tile_count=4)
     session = onnxruntime.InferenceSession(model_path)
-    (actual,) = session.run(["logit"], {"content": content.numpy(), "tiles": tiles.numpy()})
-    expected = classifier(content, tiles).detach().numpy()
+    feeds = {name: tensor.numpy() for name, tensor in zip(INPUT_NAMES, inputs, strict=True)}
+    (actual,) = session.run(["logit"], feeds)
+    expected = classifier(*inputs).detach().numpy()
     np.testing.assert_allclose(actual, expected, atol=LOGIT_TOLERANCE)
 
 

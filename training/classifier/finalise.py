@@ -13,7 +13,7 @@ from sklearn.linear_model import LogisticRegression
 from sklearn.metrics import roc_auc_score
 
 from classifier.cache import Sample, SampleCache
-from classifier.model import BRANCH_TYPES
+from classifier.model import BRANCH_NAMES_BY_VIEW, BRANCH_TYPES
 from classifier.scoring import score_cache
 
 
@@ -45,15 +45,18 @@ def main() -> None:
     arguments = parser.parse_args()
     arguments.checkpoint_directory.mkdir(parents=True, exist_ok=True)
     cache = SampleCache(arguments.data_directory / "cache/tuning")
-    logits = {}
+    branches = {}
     for name, branch_type in BRANCH_TYPES.items():
         state = convert_kernels_to_half(torch.load(arguments.run_directory / f"{name}.pt"))
         torch.save(state, arguments.checkpoint_directory / f"{name}.pt")
-        branch = branch_type()
-        branch.load_state_dict(state)
-        logits[name] = score_cache(branch, cache)
+        branches[name] = branch_type()
+        branches[name].load_state_dict(state)
 
-    features = np.stack([logits["content"], logits["tiles"]], axis=1)
+    logits = {
+        view_name: score_cache(branches[branch_name], cache, view_name)
+        for view_name, branch_name in BRANCH_NAMES_BY_VIEW.items()
+    }
+    features = np.stack(list(logits.values()), axis=1)
     is_ai = [sample["label"] == "ai" for sample in cache.samples]
     fusion = LogisticRegression(class_weight="balanced").fit(features, is_ai)
     fusion_state = {"weight": torch.tensor(fusion.coef_), "bias": torch.tensor(fusion.intercept_)}

@@ -1,4 +1,4 @@
-"""The two branches, which train independently, and the exported sum of their logits."""
+"""The two branches, which train independently, and the exported sum of the views' logits."""
 
 from pathlib import Path
 
@@ -8,8 +8,10 @@ from torch.nn import functional
 
 from classifier.mobilenet import build_backbone, get_feature_count
 
-# In normalised units: residuals of about four grey levels map to half of the output range.
-RESIDUAL_SCALE = 0.03
+# In normalised units (0.008 is one grey level): the residual that maps to half of the range.
+RGB_RESIDUAL_SCALE = 0.03
+CHROMA_RESIDUAL_SCALE = 0.006
+RGB_TO_CHROMA = ((-0.169, -0.331, 0.5), (0.5, -0.419, -0.081))
 
 
 def normalise_pixels(pixels: Tensor) -> Tensor:
@@ -17,11 +19,25 @@ def normalise_pixels(pixels: Tensor) -> Tensor:
     return pixels.float()[..., :3].permute(0, 3, 1, 2) / 127.5 - 1
 
 
+def compute_residual(images: Tensor, channel_count: int, radius: int, scale: float) -> Tensor:
+    """Subtract a box mean and compress the result to (-1, 1), which amplifies faint noise."""
+    side = 2 * radius + 1
+    kernel = torch.full((channel_count, 1, side, side), 1 / side**2)
+    padded = functional.pad(images, (radius,) * 4, mode="reflect")
+    residual = images - functional.conv2d(padded, kernel, groups=channel_count)
+    return residual / (residual.abs() + scale)
+
+
 def append_residual(images: Tensor) -> Tensor:
-    """Add three channels of compressed high-pass residual, which amplify faint noise."""
-    padded = functional.pad(images, (1, 1, 1, 1), mode="reflect")
-    residual = images - functional.conv2d(padded, torch.full((3, 1, 3, 3), 1 / 9), groups=3)
-    return torch.cat([images, residual / (residual.abs() + RESIDUAL_SCALE)], dim=1)
+    """Add the three channels of the RGB residual."""
+    residual = compute_residual(images, channel_count=3, radius=1, scale=RGB_RESIDUAL_SCALE)
+    return torch.cat([images, residual], dim=1)
+
+
+def compute_chroma_residual(images: Tensor) -> Tensor:
+    """Return the Cb and Cr residuals. Codecs subsample chroma, so the radius is larger."""
+    chroma = functional.conv2d(images, torch.tensor(RGB_TO_CHROMA)[:, :, None, None])
+    return compute_residual(chroma, channel_count=2, radius=2, scale=CHROMA_RESIDUAL_SCALE)
 
 
 def build_head(feature_count: int) -> nn.Linear:
@@ -48,21 +64,22 @@ class ContentBranch(nn.Module):
 
 
 class TileBranch(nn.Module):
-    """Scores a set of native-resolution tiles from the mean and RMS of their features."""
+    """Scores a set of tiles, of either scale, from the mean and RMS of their features."""
 
     BLOCK_COUNT = 12
 
     def __init__(self) -> None:
         super().__init__()
         self.feature_count = get_feature_count(self.BLOCK_COUNT)
-        self.backbone = build_backbone(6, self.BLOCK_COUNT)
+        self.backbone = build_backbone(8, self.BLOCK_COUNT)
         self.head = build_head(2 * self.feature_count)
         self.auxiliary_head = build_head(self.feature_count)
 
     def forward(self, tiles: Tensor) -> tuple[Tensor, Tensor]:
         """Map [N, T, H, W, C] to logits [N] and auxiliary logits per tile [N, T]."""
-        images = append_residual(normalise_pixels(tiles.flatten(0, 1)))
-        features = self.backbone(images).mean(dim=(2, 3))
+        images = normalise_pixels(tiles.flatten(0, 1))
+        inputs = torch.cat([append_residual(images), compute_chroma_residual(images)], dim=1)
+        features = self.backbone(inputs).mean(dim=(2, 3))
         features = features.reshape(-1, tiles.shape[1], self.feature_count)
         root_mean_square = (features.square().mean(dim=1) + 1e-4).sqrt()
         logits = self.head(torch.cat([features.mean(dim=1), root_mean_square], dim=1))
@@ -71,6 +88,7 @@ class TileBranch(nn.Module):
 
 type Branch = ContentBranch | TileBranch
 BRANCH_TYPES: dict[str, type[Branch]] = {"content": ContentBranch, "tiles": TileBranch}
+BRANCH_NAMES_BY_VIEW = {"content": "content", "tiles": "tiles", "scaled_tiles": "tiles"}
 
 
 class Classifier(nn.Module):
@@ -80,11 +98,11 @@ class Classifier(nn.Module):
         super().__init__()
         self.content = ContentBranch()
         self.tiles = TileBranch()
-        self.fusion = nn.Linear(2, 1)
+        self.fusion = nn.Linear(3, 1)
 
-    def forward(self, content: Tensor, tiles: Tensor) -> Tensor:
-        branch_logits = torch.stack([self.content(content)[0], self.tiles(tiles)[0]], dim=1)
-        logits: Tensor = self.fusion(branch_logits)
+    def forward(self, content: Tensor, tiles: Tensor, scaled_tiles: Tensor) -> Tensor:
+        view_logits = [self.content(content)[0], self.tiles(tiles)[0], self.tiles(scaled_tiles)[0]]
+        logits: Tensor = self.fusion(torch.stack(view_logits, dim=1))
         return logits[:, 0]
 
 

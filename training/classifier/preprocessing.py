@@ -13,6 +13,7 @@ type Pixels = NDArray[np.uint8]
 MAXIMUM_SHORT_SIDE = 1536
 CROP_FRACTION = 0.6
 CONTENT_SIDE = 160
+SCALED_SIDE = 320
 TILE_SIDE = 64
 TILE_ALIGNMENT = 16
 TILE_GRID_SIDE = 3
@@ -42,9 +43,9 @@ def read_pixels(path: Path) -> Pixels:
     return halve_to_limit(pixels, MAXIMUM_SHORT_SIDE)
 
 
-def reduce_content(crop: Pixels) -> Pixels:
-    """Return the `content` view of a square crop."""
-    return resize_bilinear(halve_to_limit(crop, 2 * CONTENT_SIDE), CONTENT_SIDE, CONTENT_SIDE)
+def scale_crop(crop: Pixels, side: int) -> Pixels:
+    """Scale a square crop to `side`, in steps that reduce it by at most half."""
+    return resize_bilinear(halve_to_limit(crop, 2 * side), side, side)
 
 
 def get_tile_origins(crop_origin: int, crop_side: int) -> list[int]:
@@ -57,21 +58,25 @@ def get_tile_origins(crop_origin: int, crop_side: int) -> list[int]:
     ]
 
 
-def extract_five_crops(pixels: Pixels) -> tuple[Pixels, Pixels]:
-    """Return `content` and `tiles` for top left, top right, centre, bottom left, bottom right."""
-    height, width = pixels.shape[:2]
-    side = round(CROP_FRACTION * min(height, width))
-    right, bottom = width - side, height - side
-    origins = [(0, 0), (right, 0), (right // 2, bottom // 2), (0, bottom), (right, bottom)]
-    content = [
-        reduce_content(pixels[top : top + side, left : left + side]) for left, top in origins
-    ]
-    tiles = [
+def cut_tile_grid(pixels: Pixels, left: int, top: int, side: int) -> Pixels:
+    """Return the tiles of the square at (`left`, `top`), row by row."""
+    return np.array(
         [
             pixels[y : y + TILE_SIDE, x : x + TILE_SIDE]
             for y in get_tile_origins(top, side)
             for x in get_tile_origins(left, side)
         ]
-        for left, top in origins
-    ]
-    return np.array(content), np.array(tiles)
+    )
+
+
+def extract_five_crops(pixels: Pixels) -> tuple[Pixels, Pixels, Pixels]:
+    """Return the graph's inputs for top left, top right, centre, bottom left, bottom right."""
+    height, width = pixels.shape[:2]
+    side = round(CROP_FRACTION * min(height, width))
+    right, bottom = width - side, height - side
+    origins = [(0, 0), (right, 0), (right // 2, bottom // 2), (0, bottom), (right, bottom)]
+    crops = [pixels[top : top + side, left : left + side] for left, top in origins]
+    content = [scale_crop(crop, CONTENT_SIDE) for crop in crops]
+    tiles = [cut_tile_grid(pixels, left, top, side) for left, top in origins]
+    scaled_tiles = [cut_tile_grid(scale_crop(c, SCALED_SIDE), 0, 0, SCALED_SIDE) for c in crops]
+    return np.array(content), np.array(tiles), np.array(scaled_tiles)

@@ -29,7 +29,7 @@ WARMUP_STEP_COUNT = 20
 CONSTANT_RATE_FRACTION = 0.3
 LABEL_SMOOTHING = 0.04
 WEIGHT_DECAY = 0.05
-AUXILIARY_LOSS_WEIGHTS = {"content": 0.2, "tiles": 0.5}
+AUXILIARY_LOSS_WEIGHTS = {"content": 0.6, "tiles": 0.5}
 FROZEN_BLOCK_COUNTS = {"content": 4, "tiles": 0}
 STATISTICS_BATCH_COUNT = 12
 LOG_INTERVAL_STEPS = 50
@@ -54,11 +54,11 @@ def compute_rate_factor(step_index: int, progress: float) -> float:
 
 
 def compute_loss(outputs: tuple[Tensor, Tensor], labels: Tensor, auxiliary_weight: float) -> Tensor:
+    """`labels` has the shape of the auxiliary logits: one per cell or tile."""
     logits, auxiliary_logits = outputs
     targets = labels * (1 - LABEL_SMOOTHING) + LABEL_SMOOTHING / 2
-    auxiliary_targets = targets[:, None].expand_as(auxiliary_logits)
-    auxiliary_loss = binary_cross_entropy_with_logits(auxiliary_logits, auxiliary_targets)
-    loss = binary_cross_entropy_with_logits(logits, targets)
+    auxiliary_loss = binary_cross_entropy_with_logits(auxiliary_logits, targets)
+    loss = binary_cross_entropy_with_logits(logits, targets.mean(dim=1))
     return loss.lerp(auxiliary_loss, auxiliary_weight)
 
 

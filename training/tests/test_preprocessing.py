@@ -13,7 +13,7 @@ def test_tile_origins_are_aligned_and_inside_the_crop() -> None:
 def test_last_crop_is_at_the_bottom_right() -> None:
     pixels = np.zeros((500, 700, 3), np.uint8)
     pixels[200:, 400:] = 255
-    content, _ = extract_five_crops(pixels)
+    content, _, _ = extract_five_crops(pixels)
     assert content.min(axis=(1, 2, 3)).tolist() == [0, 0, 0, 0, 255]
 
 
