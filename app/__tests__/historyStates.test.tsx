@@ -30,6 +30,7 @@ test('keeps stored results off Home while the lock is on, even once unlocked', a
   await openTab('Home');
 
   expect(screen.queryByRole('button', { name: /^Last scan/ })).toBeNull();
+  expect(screen.queryByText(/No scans yet/)).toBeNull();
   expect(screen.getByText(/^History is locked\. To scan/)).toBeOnTheScreen();
 });
 
