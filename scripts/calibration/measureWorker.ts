@@ -6,7 +6,7 @@ import type { Engine } from '@/lib/detection/Engine';
 import { poolSignalScores, type Measurements } from '@/lib/detection/poolSignalScores';
 import { SignalMeter } from '@/lib/detection/SignalMeter';
 import type { QualityFlag } from '@/lib/detection/verdict';
-import { CONDITION_SCANS, type ScanCondition } from '@/scripts/evaluation/conditions';
+import { scanUnderCondition, type ScanCondition } from '@/scripts/evaluation/conditions';
 import { createNodeModelRuntime } from '@/scripts/node/nodeModelRuntime';
 
 export interface MeasuredScan {
@@ -33,10 +33,7 @@ export async function measureFile(
       return poolSignalScores(measurements, calibration);
     },
   };
-  const outcome = await CONDITION_SCANS[condition](engine, filePath).catch((error: Error) => {
-    console.warn(`${filePath} has no ${condition} copy: ${error.message}`);
-    return null;
-  });
+  const outcome = await scanUnderCondition(engine, filePath, condition);
   return measurements && outcome?.status === 'completed'
     ? { measurements, qualityFlag: outcome.record.qualityFlag }
     : null;

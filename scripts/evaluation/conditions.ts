@@ -46,3 +46,15 @@ export const CONDITION_SCANS: Record<ScanCondition, ConditionScan> = {
   letterboxed: createCopyScan(createLetterboxedCopy),
   clips: (engine, filePath) => runFileScreenScan(engine, filePath, 'DEEP'),
 };
+
+/** Resolves to null, with a warning, when `filePath` cannot be read or converted for `condition`. */
+export function scanUnderCondition(
+  engine: Engine,
+  filePath: string,
+  condition: ScanCondition,
+): Promise<ScanOutcome | null> {
+  return CONDITION_SCANS[condition](engine, filePath).catch((error: Error) => {
+    console.warn(`${filePath} has no ${condition} copy: ${error.message}`);
+    return null;
+  });
+}

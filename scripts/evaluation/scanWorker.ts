@@ -5,7 +5,7 @@ import { createEngine } from '@/lib/detection/createEngine';
 import type { ScanRecord } from '@/lib/scan/scanRecord';
 import { createNodeModelRuntime } from '@/scripts/node/nodeModelRuntime';
 
-import { CONDITION_SCANS, type ScanCondition } from './conditions';
+import { scanUnderCondition, type ScanCondition } from './conditions';
 
 // The pool has one process per core.
 sharp.concurrency(1);
@@ -16,10 +16,7 @@ export async function scanFile(
   condition: ScanCondition,
 ): Promise<ScanRecord | null> {
   await engine.load();
-  const outcome = await CONDITION_SCANS[condition](engine, filePath).catch((error: Error) => {
-    console.warn(`${filePath} has no ${condition} copy: ${error.message}`);
-    return null;
-  });
+  const outcome = await scanUnderCondition(engine, filePath, condition);
   return outcome?.status === 'completed' ? outcome.record : null;
 }
 

@@ -14,6 +14,10 @@ ADAMW_UPDATE_RMS = 0.2
 MOMENTUM = 0.95
 
 
+def is_pointwise_kernel(parameter: Tensor) -> bool:
+    return parameter.shape[2:] == (1, 1)
+
+
 def orthogonalise(matrix: Tensor) -> Tensor:
     """Return `matrix` with its singular values moved close to 1."""
     if matrix.shape[0] > matrix.shape[1]:

@@ -43,9 +43,16 @@ def read_pixels(path: Path) -> Pixels:
     return halve_to_limit(pixels, MAXIMUM_SHORT_SIDE)
 
 
+def resize_in_steps(pixels: Pixels, width: int, height: int) -> Pixels:
+    """Resize as the app does: bilinear steps that reduce a side by at most half."""
+    while pixels.shape[:2] != (height, width):
+        next_height, next_width = (side // 2 for side in pixels.shape[:2])
+        pixels = resize_bilinear(pixels, max(width, next_width), max(height, next_height))
+    return pixels
+
+
 def scale_crop(crop: Pixels, side: int) -> Pixels:
-    """Scale a square crop to `side`, in steps that reduce it by at most half."""
-    return resize_bilinear(halve_to_limit(crop, 2 * side), side, side)
+    return resize_in_steps(crop, side, side)
 
 
 def get_tile_origins(crop_origin: int, crop_side: int) -> list[int]:

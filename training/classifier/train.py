@@ -22,7 +22,7 @@ from classifier.batches import BATCH_SIZE, generate_batches
 from classifier.cache import SampleCache
 from classifier.mobilenet import freeze_wide_statistics
 from classifier.model import BRANCH_TYPES, Branch
-from classifier.muon import Muon
+from classifier.muon import Muon, is_pointwise_kernel
 from classifier.pretrained import load_pretrained
 
 WARMUP_STEP_COUNT = 20
@@ -65,8 +65,8 @@ def compute_loss(outputs: tuple[Tensor, Tensor], labels: Tensor, auxiliary_weigh
 def build_optimisers(branch: Branch, worker_count: int) -> tuple[Muon, Adam]:
     """Return Muon for the pointwise kernels and Adam for the other trainable parameters."""
     parameters = [parameter for parameter in branch.parameters() if parameter.requires_grad]
-    kernels = [parameter for parameter in parameters if parameter.shape[2:] == (1, 1)]
-    others = [parameter for parameter in parameters if parameter.shape[2:] != (1, 1)]
+    kernels = [parameter for parameter in parameters if is_pointwise_kernel(parameter)]
+    others = [parameter for parameter in parameters if not is_pointwise_kernel(parameter)]
     # Adam's state is per worker, and each worker takes one step in `worker_count`.
     betas = (0.9**worker_count, 0.99)
     return Muon(kernels, WEIGHT_DECAY), Adam(others, betas=betas, fused=True)

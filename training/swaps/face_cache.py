@@ -9,7 +9,7 @@ from pathlib import Path
 import av
 import numpy as np
 
-from classifier.preprocessing import Pixels, read_pixels
+from classifier.preprocessing import Pixels, read_pixels, resize_in_steps
 from corpus.labels import LabelRow
 from swaps.face_finder import FaceFinder
 from swaps.geometry import (
@@ -17,7 +17,6 @@ from swaps.geometry import (
     Points,
     get_face_square,
     get_view_bounds,
-    resize_in_steps,
 )
 from swaps.splits import DONOR_SOURCES, select_rows
 

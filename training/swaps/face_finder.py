@@ -6,8 +6,8 @@ import cv2
 import numpy as np
 import onnxruntime
 
-from classifier.preprocessing import Pixels
-from swaps.geometry import Points, Square, enclose_points, resize_in_steps
+from classifier.preprocessing import Pixels, resize_in_steps
+from swaps.geometry import Points, Square, enclose_points
 
 MODEL_DIRECTORY = Path(__file__).parents[2] / "assets/models"
 DETECTION_SIDE = 384

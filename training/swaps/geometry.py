@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from classifier.preprocessing import Pixels, resize_bilinear
+from classifier.preprocessing import Pixels
 
 type Points = NDArray[np.float32]
 
@@ -62,14 +62,6 @@ def get_view_bounds(face: Square, pixels: Pixels) -> tuple[int, int, int]:
     left = min(max(round(face.x - side / 2), 0), width - side)
     top = min(max(round(face.y - side / 2), 0), height - side)
     return left, top, side
-
-
-def resize_in_steps(pixels: Pixels, width: int, height: int) -> Pixels:
-    """Resize as the app does: bilinear steps that reduce a side by at most half."""
-    while pixels.shape[:2] != (height, width):
-        next_height, next_width = (side // 2 for side in pixels.shape[:2])
-        pixels = resize_bilinear(pixels, max(width, next_width), max(height, next_height))
-    return pixels
 
 
 def cut_square(pixels: Pixels, square: Square, side: int) -> Pixels:

@@ -10,7 +10,7 @@ import numpy as np
 
 from classifier.codecs import compress_h264, compress_jpeg, compress_webp
 from classifier.degradation import retouch_crop
-from classifier.preprocessing import Pixels
+from classifier.preprocessing import Pixels, resize_in_steps
 from swaps import blending
 from swaps.face_cache import CachedFace, list_faces, read_face
 from swaps.geometry import (
@@ -21,7 +21,6 @@ from swaps.geometry import (
     Square,
     cut_square,
     get_face_square,
-    resize_in_steps,
 )
 from swaps.splits import ALIGNED_REAL_SOURCES
 

@@ -21,7 +21,7 @@ from torch.optim import Adam
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
 from classifier.mobilenet import freeze_wide_statistics
-from classifier.muon import Muon
+from classifier.muon import Muon, is_pointwise_kernel
 from classifier.preprocessing import Pixels
 from swaps.geometry import INPUT_SIDE
 from swaps.model import SwapNetwork, save_network
@@ -96,10 +96,6 @@ def prepare_network(arguments: argparse.Namespace) -> SwapNetwork:
     for block in islice(network.backbone, arguments.frozen_block_count):
         block.eval().requires_grad_(False)
     return network.share_memory()
-
-
-def is_pointwise_kernel(parameter: Tensor) -> bool:
-    return parameter.shape[2:] == (1, 1)
 
 
 def run_worker(
