@@ -1,4 +1,4 @@
-"""Turn a training run into a checkpoint: float16 branches, and their fusion fitted on tuning.
+"""Turn a training run into a checkpoint: its branches, and their fusion fitted on tuning.
 
 Prints single-crop AUC on the tuning cache per condition, and the mean logit per source.
 """
@@ -13,13 +13,9 @@ from sklearn.linear_model import LogisticRegression
 from sklearn.metrics import roc_auc_score
 
 from classifier.cache import Sample, SampleCache
+from classifier.checkpoint import save_checkpoint
 from classifier.model import BRANCH_NAMES_BY_VIEW, BRANCH_TYPES
 from classifier.scoring import score_cache
-
-
-def convert_kernels_to_half(state: dict[str, torch.Tensor]) -> dict[str, torch.Tensor]:
-    """Halve the size; batch normalisation statistics need the range of float32."""
-    return {key: value.half() if value.dim() == 4 else value for key, value in state.items()}
 
 
 def print_report(samples: list[Sample], logits: dict[str, NDArray[np.float32]]) -> None:
@@ -43,14 +39,12 @@ def main() -> None:
     parser.add_argument("run_directory", type=Path)
     parser.add_argument("checkpoint_directory", type=Path)
     arguments = parser.parse_args()
-    arguments.checkpoint_directory.mkdir(parents=True, exist_ok=True)
     cache = SampleCache(arguments.data_directory / "cache/tuning")
     branches = {}
     for name, branch_type in BRANCH_TYPES.items():
-        state = convert_kernels_to_half(torch.load(arguments.run_directory / f"{name}.pt"))
-        torch.save(state, arguments.checkpoint_directory / f"{name}.pt")
         branches[name] = branch_type()
-        branches[name].load_state_dict(state)
+        branches[name].load_state_dict(torch.load(arguments.run_directory / f"{name}.pt"))
+        save_checkpoint(branches[name], arguments.checkpoint_directory / f"{name}.pt")
 
     logits = {
         view_name: score_cache(branches[branch_name], cache, view_name)

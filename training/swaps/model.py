@@ -47,15 +47,6 @@ class AligningSwapNetwork(nn.Module):
         return logit
 
 
-def save_network(network: nn.Module, checkpoint_path: Path) -> None:
-    """Store the kernels in half precision, which halves the committed file."""
-    state = network.state_dict()
-    torch.save(
-        {name: value.half() if value.ndim == 4 else value for name, value in state.items()},
-        checkpoint_path,
-    )
-
-
 def load_network(checkpoint_path: Path) -> SwapNetwork:
     network = SwapNetwork()
     network.load_state_dict(torch.load(checkpoint_path))

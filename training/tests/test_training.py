@@ -1,8 +1,8 @@
 import pytest
 import torch
 
+from classifier.hogwild import compute_rate_factor
 from classifier.muon import orthogonalise
-from classifier.train import compute_rate_factor
 
 
 def test_learning_rate_reaches_zero_at_the_deadline_whatever_the_step_count() -> None:

@@ -1,0 +1,18 @@
+"""Write a network's weights in the form that is committed."""
+
+from pathlib import Path
+
+import torch
+from torch import nn
+
+
+def save_checkpoint(network: nn.Module, checkpoint_path: Path) -> None:
+    """Store kernels as float16; batch normalisation statistics need the range of float32."""
+    state = {
+        name: value.half() if value.ndim == 4 else value
+        for name, value in network.state_dict().items()
+    }
+    checkpoint_path.parent.mkdir(parents=True, exist_ok=True)
+    partial_path = checkpoint_path.with_suffix(".partial")
+    torch.save(state, partial_path)
+    partial_path.rename(checkpoint_path)
