@@ -16,7 +16,7 @@ MINIMUM_SHORT_SIDE = 256
 FILE_LIMITS = {
     ("train", "image"): 1200,
     ("train", "video"): 80,
-    ("tuning", "image"): 120,
+    ("tuning", "image"): 40,
     ("tuning", "video"): 30,
 }
 
