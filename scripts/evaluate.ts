@@ -6,9 +6,10 @@ import calibration from '@/assets/models/calibration.json';
 import type { ConditionReport } from '@/lib/detection/evaluationReport';
 
 import { CONDITION_SCANS, type ScanCondition } from './evaluation/conditions';
-import { createConditionReport } from './evaluation/createConditionReport';
-import { formatReport } from './evaluation/formatReport';
+import { createConditionReport, type ScannedFile } from './evaluation/createConditionReport';
+import { formatMovedVerdicts, formatReport } from './evaluation/formatReport';
 import { limitPerSource, readLabels } from './evaluation/labels';
+import { countMovedVerdicts } from './evaluation/movedVerdicts';
 import { scanLabelledFiles } from './evaluation/scanLabelledFiles';
 import { exitWithError, parsePositiveInteger, resolveArgumentPath } from './node/commandLine';
 
@@ -36,20 +37,32 @@ function mergeIntoFile(outputPath: string, conditions: ConditionReports): Condit
   return merged;
 }
 
+/** Prints nothing unless `original` and another condition were both scanned. */
+function printMovedVerdicts({ original, ...altered }: Record<string, ScannedFile[]>): void {
+  const alteredEntries = Object.entries(altered);
+  if (!original || alteredEntries.length === 0) return;
+  console.log(
+    formatMovedVerdicts(
+      alteredEntries.map(([condition, scans]) => [condition, countMovedVerdicts(original, scans)]),
+    ),
+  );
+}
+
 async function evaluateLabels(csvPath: string, options: Options): Promise<void> {
   const labelledFiles = readLabels(resolveArgumentPath(csvPath));
   const files = limitPerSource(
     labelledFiles.filter(({ source }) => options.source?.includes(source) ?? true),
     options.perSource,
   );
+  const scans: Record<string, ScannedFile[]> = {};
   let conditions: ConditionReports = {};
   for (const condition of options.condition) {
-    conditions[condition] = createConditionReport(
-      await scanLabelledFiles(files, condition, options.jobs),
-    );
+    scans[condition] = await scanLabelledFiles(files, condition, options.jobs);
+    conditions[condition] = createConditionReport(scans[condition]);
     if (options.output) conditions = mergeIntoFile(resolveArgumentPath(options.output), conditions);
   }
   console.log(`# Evaluation of model ${modelVersion}\n\n${formatReport(conditions)}`);
+  printMovedVerdicts(scans);
 
   for (const condition of options.condition) {
     const { value } = conditions[condition].auc;

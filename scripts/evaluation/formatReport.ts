@@ -2,6 +2,8 @@ import type { ConditionReport, Estimate } from '@/lib/detection/evaluationReport
 import { SIGNAL_KEYS } from '@/lib/detection/signalScore';
 import { SCORED_VERDICTS } from '@/lib/detection/verdict';
 
+import type { MovedVerdicts } from './movedVerdicts';
+
 type Reports = [condition: string, report: ConditionReport][];
 
 function formatTable(header: string[], rows: string[][]): string {
@@ -95,4 +97,14 @@ export function formatReport(conditions: Record<string, ConditionReport>): strin
   return Object.entries(sections)
     .map(([title, table]) => `## ${title}\n\n${table}\n`)
     .join('\n');
+}
+
+/** Formats the counts as a Markdown section, with one row per condition. */
+export function formatMovedVerdicts(counts: [condition: string, MovedVerdicts][]): string {
+  const rows = counts.map(([condition, { movedCount, realCount }]) => [
+    condition,
+    `${movedCount} of ${realCount}`,
+  ]);
+  const table = formatTable(['Condition', 'Real files'], rows);
+  return `## Moved to AI GENERATED from original\n\n${table}\n`;
 }
