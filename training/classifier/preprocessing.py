@@ -20,8 +20,8 @@ TILE_GRID_SIDE = 3
 
 
 def resize_bilinear(pixels: Pixels, width: int, height: int) -> Pixels:
-    """Resize without antialiasing."""
-    return cast(Pixels, cv2.resize(pixels, (width, height), interpolation=cv2.INTER_LINEAR))
+    """Resize without antialiasing. INTER_LINEAR rounds some pixels down, which the app does not."""
+    return cast(Pixels, cv2.resize(pixels, (width, height), interpolation=cv2.INTER_LINEAR_EXACT))
 
 
 def halve_to_limit(pixels: Pixels, short_side_limit: int) -> Pixels:
