@@ -13,7 +13,7 @@ from classifier.balancing import compute_sample_weights
 from classifier.cache import Sample
 from signals.heads import SIGNAL_KEYS, FitSettings, fit_heads, write_heads
 
-FIT_SETTINGS = FitSettings(hidden_unit_count=48, step_count=10_000, joint_loss_weight=0.7)
+FIT_SETTINGS = FitSettings(hidden_unit_count=48, step_count=20_000, joint_loss_weight=0.85)
 
 
 def read_split(directory: Path) -> tuple[list[Sample], dict[str, Tensor]]:

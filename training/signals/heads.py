@@ -21,8 +21,8 @@ WEIGHT_DECAY = 0.1
 DROPOUT_PROBABILITY = 0.1
 # Keeps a histogram bin that is almost always empty from being amplified.
 MINIMUM_DEVIATION = 0.01
-# Five weak signals together are about twice as certain as their mean.
-JOINT_LOGIT_GAIN = 2
+# Five weak signals together are more certain than their mean, by about this factor.
+JOINT_LOGIT_GAIN = 2.5
 
 
 @dataclass(frozen=True)
