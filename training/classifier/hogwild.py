@@ -8,7 +8,6 @@ and writes the checkpoint.
 import time
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
-from itertools import islice
 from pathlib import Path
 
 import numpy as np
@@ -18,7 +17,6 @@ from torch.optim import Adam
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
 from classifier.checkpoint import save_checkpoint
-from classifier.mobilenet import freeze_wide_statistics
 from classifier.muon import Muon, is_pointwise_kernel
 
 WARMUP_STEP_COUNT = 20
@@ -47,13 +45,6 @@ def compute_rate_factor(step_index: int, progress: float) -> float:
     """Warm up by steps, hold, then decay linearly to 0 at `progress` 1."""
     warmup = min(1, (step_index + 1) / WARMUP_STEP_COUNT)
     return warmup * min(1, max(0, 1 - progress) / (1 - CONSTANT_RATE_FRACTION))
-
-
-def freeze_backbone(backbone: nn.Sequential, frozen_block_count: int) -> None:
-    """Freeze the wide layers' statistics, and all of the first `frozen_block_count` blocks."""
-    freeze_wide_statistics(backbone)
-    for block in islice(backbone, frozen_block_count):
-        block.eval().requires_grad_(False)
 
 
 def build_optimisers(network: nn.Module, worker_count: int) -> tuple[Muon, Adam]:

@@ -4,6 +4,8 @@ On a CPU, normalisation and ReLU6 of the wide layers cost as much as the convolu
 replaces ReLU6, and a layer whose statistics are frozen folds them into its kernel.
 """
 
+from itertools import islice
+
 from torch import Tensor, nn
 from torch.nn import functional
 
@@ -92,8 +94,10 @@ def build_backbone(input_count: int, block_count: int) -> nn.Sequential:
     return backbone.append(NormalisedConvolution(channel_count, get_feature_count(block_count)))
 
 
-def freeze_wide_statistics(backbone: nn.Module) -> None:
-    """Keep batch statistics only in the narrow projection layers, one per block."""
+def freeze_backbone(backbone: nn.Sequential, frozen_block_count: int) -> None:
+    """Freeze the wide layers' statistics, and all of the first `frozen_block_count` blocks."""
     for module in backbone.modules():
         if isinstance(module, NormalisedConvolution) and not module.is_linear:
             module.norm.eval()
+    for block in islice(backbone, frozen_block_count):
+        block.eval().requires_grad_(False)

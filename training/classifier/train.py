@@ -14,7 +14,8 @@ from torch.optim.swa_utils import update_bn
 
 from classifier.batches import generate_batches
 from classifier.cache import SampleCache
-from classifier.hogwild import Schedule, freeze_backbone, train_network
+from classifier.hogwild import Schedule, train_network
+from classifier.mobilenet import freeze_backbone
 from classifier.model import BRANCH_TYPES, Branch
 from classifier.pretrained import load_pretrained
 

@@ -13,7 +13,8 @@ import torch
 from torch import Tensor
 from torch.nn.functional import binary_cross_entropy_with_logits
 
-from classifier.hogwild import Schedule, freeze_backbone, train_network
+from classifier.hogwild import Schedule, train_network
+from classifier.mobilenet import freeze_backbone
 from classifier.preprocessing import Pixels
 from swaps.geometry import INPUT_SIDE
 from swaps.model import SwapNetwork
