@@ -37,8 +37,12 @@ FACE_SWAP_GENERATORS = ("faceswap", "deepfacelab")
 FILES_PER_SHARD = 400
 MINIMUM_DRAW_COUNT = 2
 MAXIMUM_DRAW_COUNT = 8
-CLIP_DRAW_COUNT = 4
-CLIP_FRAME_STRIDE = 11
+# One frame per entry. Training also re-encodes frames, since the classes differ in bit rate.
+CLIP_CONDITIONS = {
+    "train": ["clip", "h264", "clip", "clip", "social", "clip", "h264", "clip"],
+    "tuning": ["clip"] * 4,
+}
+CLIP_FRAME_STRIDE = 9
 
 
 @dataclass(frozen=True)
@@ -142,7 +146,7 @@ def main() -> None:
         jobs = plan_training_jobs(image_rows, arguments.sample_count, random)
     else:
         jobs = [Job(row, EVALUATION_CONDITIONS) for row in image_rows]
-    jobs += [Job(row, ["clip"] * CLIP_DRAW_COUNT) for row in clip_rows]
+    jobs += [Job(row, CLIP_CONDITIONS[arguments.split]) for row in clip_rows]
     random.shuffle(jobs)
     shards = [
         (f"{arguments.seed:02}-{index:04}", shard_jobs)
