@@ -3,7 +3,7 @@ import type { Engine } from './detection/Engine';
 import type { ImageDecoder } from './detection/image';
 import { createStorageControllers } from './history/createStorageControllers';
 import type { HistoryController } from './history/HistoryController';
-import type { StorageAdapters } from './history/storageAdapters';
+import type { StorageAdapters } from './storage/storageAdapters';
 import { createOverlayController } from './overlay/createOverlayController';
 import type { Overlay } from './overlay/Overlay';
 import type { OverlayController } from './overlay/OverlayController';

@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { navigationRef } from '@/app/navigationRef';
-import { createSqlHistoryStore, DATABASE_NAME } from '@/lib/history/createSqlHistoryStore';
+import { createSqlHistoryStore, DATABASE_NAME } from '@/lib/storage/createSqlHistoryStore';
 import { createServices, type Services } from '@/lib/services';
 
 import { canvasDecoder } from '../browser/CanvasImage';

@@ -3,8 +3,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import QuickCrypto from 'react-native-quick-crypto';
 
 import { createEngine } from '@/lib/detection/createEngine';
-import type { Cipher } from '@/lib/history/Cipher';
-import { createSqlHistoryStore, DATABASE_NAME } from '@/lib/history/createSqlHistoryStore';
+import type { Cipher } from '@/lib/storage/Cipher';
+import { createSqlHistoryStore, DATABASE_NAME } from '@/lib/storage/createSqlHistoryStore';
 import { createServices, type Services } from '@/lib/services';
 import { credentialKeyModule } from '@/modules/credential-key';
 

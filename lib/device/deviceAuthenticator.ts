@@ -2,7 +2,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import { canUseBiometricAuthentication } from 'expo-secure-store';
 import { Platform } from 'react-native';
 
-import type { Authenticator } from '@/lib/history/storageAdapters';
+import type { Authenticator } from '@/lib/storage/storageAdapters';
 import { credentialKeyModule } from '@/modules/credential-key';
 
 const ANDROID_11_API_LEVEL = 30;

@@ -5,7 +5,7 @@ import {
   AuthenticationFailed,
   type SecretOptions,
   type SecretStore,
-} from '@/lib/history/storageAdapters';
+} from '@/lib/storage/storageAdapters';
 
 /** expo-secure-store has one code for every prompt error, and names the cause in the message. */
 const AUTHENTICATION_ERROR_CODE = 'ERR_AUTHENTICATION';

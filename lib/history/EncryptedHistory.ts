@@ -14,7 +14,7 @@ import type {
 import { HistoryKeys, type KeyState } from './HistoryKeys';
 import { HistoryPager } from './HistoryPager';
 import { encryptRecord, type KeyPair } from './recordEncryption';
-import { AuthenticationFailed, type StorageAdapters } from './storageAdapters';
+import { AuthenticationFailed, type StorageAdapters } from '@/lib/storage/storageAdapters';
 
 const PROMPTS = {
   unlock: 'Unlock History',

@@ -3,7 +3,11 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 
 import { generateKeyPair, type KeyPair } from './recordEncryption';
-import { AuthenticationFailed, type SecretOptions, type StorageAdapters } from './storageAdapters';
+import {
+  AuthenticationFailed,
+  type SecretOptions,
+  type StorageAdapters,
+} from '@/lib/storage/storageAdapters';
 
 const UNBOUND_KEY_PAIR_NAME = 'history.keyPair';
 const BIOMETRIC_KEY_PAIR_NAME = 'history.biometricKeyPair';

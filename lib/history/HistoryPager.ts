@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '@/lib/store';
 
 import type { HistoryEntry, HistoryState, HistoryStatus } from './HistoryController';
-import type { RowCursor } from './HistoryStore';
+import type { RowCursor } from '@/lib/storage/HistoryStore';
 import { decryptRows, type KeyPair } from './recordEncryption';
-import type { StorageAdapters } from './storageAdapters';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 
 /** Each record costs one X25519 agreement, so only the pages in view are decrypted. */
 export const PAGE_SIZE = 30;

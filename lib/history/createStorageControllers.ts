@@ -4,7 +4,7 @@ import type { SettingsController } from '@/lib/settings/SettingsController';
 
 import { EncryptedHistory } from './EncryptedHistory';
 import type { HistoryController } from './HistoryController';
-import type { StorageAdapters } from './storageAdapters';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 
 export interface StorageControllers {
   history: HistoryController;

@@ -1,10 +1,10 @@
 import { concatBytes, encodeUtf8 } from '@/lib/bytes';
 import { scanRecordSchema, type ScanRecord } from '@/lib/scan/scanRecord';
 
-import type { Cipher, KeyObject } from './Cipher';
-import { AES_KEY_BYTES, openEnvelope, sealEnvelope } from './envelope';
+import type { Cipher, KeyObject } from '@/lib/storage/Cipher';
+import { AES_KEY_BYTES, openEnvelope, sealEnvelope } from '@/lib/storage/envelope';
 import type { HistoryEntry } from './HistoryController';
-import type { RecordRow } from './HistoryStore';
+import type { RecordRow } from '@/lib/storage/HistoryStore';
 
 /** An X25519 key pair in DER: `publicKey` is SPKI and `privateKey` is PKCS #8. */
 export interface KeyPair {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/lib/createTaskQueue';
-import type { StorageAdapters } from '@/lib/history/storageAdapters';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 
 import { readFlags, writeFlags } from './flags';
 import { DEFAULT_SETTINGS, type Retention, type Settings } from './settings';

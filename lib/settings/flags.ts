@@ -1,4 +1,4 @@
-import type { FlagStore } from '@/lib/history/storageAdapters';
+import type { FlagStore } from '@/lib/storage/storageAdapters';
 
 import { settingsSchema, type Settings } from './settings';
 

@@ -1,8 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { z } from 'zod';
 
-import { AES_KEY_BYTES, openEnvelope, sealEnvelope } from '@/lib/history/envelope';
-import type { StorageAdapters } from '@/lib/history/storageAdapters';
+import { AES_KEY_BYTES, openEnvelope, sealEnvelope } from '@/lib/storage/envelope';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 
 import { settingsSchema } from './settings';
 

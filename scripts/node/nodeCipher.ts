@@ -1,6 +1,6 @@
 import crypto from 'node:crypto';
 
-import type { Cipher } from '@/lib/history/Cipher';
+import type { Cipher } from '@/lib/storage/Cipher';
 
 /** node:crypto, whose typings require a Buffer where the interface passes a Uint8Array. */
 export const nodeCipher: Cipher = {

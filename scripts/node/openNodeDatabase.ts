@@ -1,6 +1,6 @@
 import { DatabaseSync } from '@photostructure/sqlite';
 
-import type { SqlDatabase, SqlValue } from '@/lib/history/createSqlHistoryStore';
+import type { SqlDatabase, SqlValue } from '@/lib/storage/createSqlHistoryStore';
 
 export interface NodeDatabase extends SqlDatabase {
   close(): void;

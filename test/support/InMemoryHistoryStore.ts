@@ -1,4 +1,4 @@
-import type { HistoryStore, RecordRow, RowCursor } from '@/lib/history/HistoryStore';
+import type { HistoryStore, RecordRow, RowCursor } from '@/lib/storage/HistoryStore';
 
 function isOlder(left: RowCursor, right: RowCursor): boolean {
   return left.createdAt === right.createdAt ? left.id < right.id : left.createdAt < right.createdAt;

@@ -3,7 +3,7 @@ import {
   createStorageControllers,
   type StorageControllers,
 } from '@/lib/history/createStorageControllers';
-import type { StorageAdapters } from '@/lib/history/storageAdapters';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 import type { ScanRecord } from '@/lib/scan/scanRecord';
 
 export interface StorageSession extends StorageControllers {

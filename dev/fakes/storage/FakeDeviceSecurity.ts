@@ -4,7 +4,7 @@ import {
   type CredentialKeyStore,
   type SecretOptions,
   type SecretStore,
-} from '@/lib/history/storageAdapters';
+} from '@/lib/storage/storageAdapters';
 
 import { createMemoryBacking, type Backing } from './backing';
 

@@ -1,4 +1,4 @@
-import type { FlagStore } from '@/lib/history/storageAdapters';
+import type { FlagStore } from '@/lib/storage/storageAdapters';
 
 /** Where a fake keeps its state. Pass `localStorage` for state that survives a reload. */
 export interface Backing {

@@ -5,7 +5,7 @@ import { sha256 } from '@noble/hashes/sha2';
 import { hexToBytes, randomBytes } from '@noble/hashes/utils';
 
 import { concatBytes } from '@/lib/bytes';
-import type { Cipher, KeyObject } from '@/lib/history/Cipher';
+import type { Cipher, KeyObject } from '@/lib/storage/Cipher';
 
 /** An X25519 key in DER is a constant prefix followed by the raw key (RFC 8410). */
 const SPKI_PREFIX = hexToBytes('302a300506032b656e032100');

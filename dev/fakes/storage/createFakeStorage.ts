@@ -1,6 +1,6 @@
-import type { Cipher } from '@/lib/history/Cipher';
-import type { HistoryStore } from '@/lib/history/HistoryStore';
-import type { StorageAdapters } from '@/lib/history/storageAdapters';
+import type { Cipher } from '@/lib/storage/Cipher';
+import type { HistoryStore } from '@/lib/storage/HistoryStore';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 
 import { createFakeFlagStore } from './backing';
 import { FakeDeviceSecurity, type FakeDeviceSecurityOptions } from './FakeDeviceSecurity';

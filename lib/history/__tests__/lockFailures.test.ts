@@ -1,4 +1,4 @@
-import type { StorageAdapters } from '@/lib/history/storageAdapters';
+import type { StorageAdapters } from '@/lib/storage/storageAdapters';
 import { createSampleRecord, createSampleRecords } from '@/test/support/createSampleRecord';
 import { createTestStorage } from '@/test/support/createTestStorage';
 import { launchStorage } from '@/test/support/launchStorage';

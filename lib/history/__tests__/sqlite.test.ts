@@ -10,7 +10,7 @@ import { openNodeDatabase, type NodeDatabase } from '@/scripts/node/openNodeData
 import { createSampleRecord, createSampleRecords } from '@/test/support/createSampleRecord';
 import { launchStorage } from '@/test/support/launchStorage';
 
-import { createSqlHistoryStore, DATABASE_NAME } from '../createSqlHistoryStore';
+import { createSqlHistoryStore, DATABASE_NAME } from '@/lib/storage/createSqlHistoryStore';
 import { PAGE_SIZE } from '../HistoryPager';
 import format1 from './fixtures/format1.json';
 
