@@ -37,7 +37,7 @@ def compute_source_weight(file_count: int, generator: str, content: str) -> floa
 
 
 def get_content_kind(sample: Sample) -> str:
-    """Return photo, face or artwork. Only AI sources are `mixed`, so those are apportioned."""
+    """Return photo, face or artwork. The files of a `mixed` source are apportioned."""
     if sample["content"] == "mixed":
         is_photo = zlib.crc32(sample["path"].encode()) % 100 < MIXED_PHOTO_PERCENTAGE
         return "photo" if is_photo else "artwork"
