@@ -120,7 +120,7 @@ program
   .argument('<clips.csv>', 'labels of the tuning clips')
   .argument('<swaps.csv>', 'labels of swapped and real faces')
   .option('--image-count <count>', 'images to scan per condition', parsePositiveInteger, 1700)
-  .option('--clip-count <count>', 'clips to scan', parsePositiveInteger, 56)
+  .option('--clip-count <count>', 'clips to scan', parsePositiveInteger, 220)
   .option('--swap-count <count>', 'rows of swaps.csv to scan', parsePositiveInteger, 400)
   .option('--jobs <count>', 'number of processes (default: one per core)', parsePositiveInteger)
   .showHelpAfterError()

@@ -33,7 +33,7 @@ import { createNodeModelRuntime, MODEL_DIRECTORY } from '@/scripts/node/nodeMode
 import { fitVideoHead, type MeasuredClip } from './fitVideoHead';
 import { loadClipSeries } from './recordClip';
 
-const DEFAULT_CLIPS_PER_SOURCE = 20;
+const DEFAULT_CLIPS_PER_SOURCE = 3;
 
 interface CalibrationOptions {
   validation?: string;

@@ -34,7 +34,7 @@ def get_labels(samples: list[Sample]) -> Tensor:
 def format_auc_by_condition(samples: list[Sample], scores: Tensor) -> str:
     labels = get_labels(samples)
     cells = []
-    for condition in ("original", "social", "screen"):
+    for condition in ("original", "social", "screen", "clip"):
         mask = torch.tensor([sample["condition"] == condition for sample in samples])
         cells.append(f"{condition} {roc_auc_score(labels[mask], scores[mask]):.3f}")
     return ", ".join(cells)
