@@ -5,7 +5,7 @@ import type { FaceObservation, Rgb } from '../faceObservation';
 import { measureVideoSignals } from '../measureVideoSignals';
 import type { VideoSeries } from '../recordVideoSeries';
 import type { TextureTrack } from '../textureTracks';
-import { scoreMeasurement } from '../videoHead';
+import { scoreMeasurement, type VideoHead } from '../videoHead';
 
 const JITTERING_TRACK: TextureTrack = {
   backward: { x: 0.1, y: 0 },
@@ -15,6 +15,11 @@ const JITTERING_TRACK: TextureTrack = {
   crossEnergy: 0.2,
 };
 const DRIFTING_TRACK: TextureTrack = { ...JITTERING_TRACK, forward: { x: -0.1, y: 0 } };
+/** A head with large weights, so that the expected scores do not depend on the latest fit. */
+const FIXED_TEXTURE_HEAD: VideoHead = {
+  drift: { mean: 2.07, deviation: 0.58, weight: 0.54 },
+  shimmer: { mean: 0.31, deviation: 0.13, weight: 0.27 },
+};
 
 interface FaceScript {
   count?: number;
@@ -36,14 +41,18 @@ function createSeries(overrides: Partial<VideoSeries>): VideoSeries {
   return { sampleCount: 160, changedSampleCount: 159, faces: [], textures: [], ...overrides };
 }
 
-function scoreSignal(key: VideoSignalKey, overrides: Partial<VideoSeries>): number {
+function scoreSignal(
+  key: VideoSignalKey,
+  overrides: Partial<VideoSeries>,
+  head: VideoHead = videoHeads[key],
+): number {
   const measurement = measureVideoSignals(createSeries(overrides))[key];
   if (typeof measurement === 'string') throw new Error(`${key} is not applicable: ${measurement}`);
-  return scoreMeasurement(videoHeads[key], measurement);
+  return scoreMeasurement(head, measurement);
 }
 
-function scoreTracks(track: TextureTrack, count = 100): number {
-  return scoreSignal('textureOpticalFlow', { textures: [Array(count).fill(track)] });
+function scoreTracks(track: TextureTrack, count = 100, head?: VideoHead): number {
+  return scoreSignal('textureOpticalFlow', { textures: [Array(count).fill(track)] }, head);
 }
 
 describe('applicability', () => {
@@ -73,6 +82,13 @@ describe('applicability', () => {
     faces.slice(10).forEach((face) => (face.timestampMs += 7000));
 
     expect(scoreSignal('rppgHeartbeat', { faces })).toBe(0.5);
+  });
+});
+
+describe('a fixed texture head', () => {
+  it('scores jittering texture as organic and drifting texture as generated', () => {
+    expect(scoreTracks(JITTERING_TRACK, 100, FIXED_TEXTURE_HEAD)).toBeLessThan(0.45);
+    expect(scoreTracks(DRIFTING_TRACK, 100, FIXED_TEXTURE_HEAD)).toBeGreaterThan(0.55);
   });
 });
 
