@@ -1,7 +1,6 @@
 import type { CropPosition } from '@/lib/detection/crops';
 import {
   CLASSICAL_SIGNAL_KEYS,
-  VIDEO_SIGNAL_KEYS,
   type NotApplicableReason,
   type SignalKey,
   type SignalScore,
@@ -58,8 +57,6 @@ const SIGNAL_DESCRIPTIONS: Record<SignalKey, string> = {
 
 const FACE_COMPARISON_TEXT =
   'To spot a swap, it also compares the clearest face with the hair and neck.';
-const WEAK_SIGNAL_TEXT =
-  'In our tests it did little better than a guess, so its score stays near the middle.';
 
 export const NO_MOTION_TEXT =
   'Nothing moved during the scan. If the video was paused, play it and scan again.';
@@ -101,14 +98,9 @@ const SCORE_MEANINGS: Record<ScoredVerdict, string> = {
 };
 
 export function describeSignal(key: SignalKey): string {
+  const comparesFace = CLASSICAL_SIGNAL_KEYS.some((classicalKey) => classicalKey === key);
   const description = SIGNAL_DESCRIPTIONS[key];
-  if (CLASSICAL_SIGNAL_KEYS.some((classicalKey) => classicalKey === key)) {
-    return `${description} ${FACE_COMPARISON_TEXT}`;
-  }
-  if (VIDEO_SIGNAL_KEYS.some((videoKey) => videoKey === key)) {
-    return `${description} ${WEAK_SIGNAL_TEXT}`;
-  }
-  return description;
+  return comparesFace ? `${description} ${FACE_COMPARISON_TEXT}` : description;
 }
 
 export function formatScore(score: number | null): string {
