@@ -21,7 +21,7 @@ export function AreaScores({ record, thumbnail }: LastItem): ReactElement | null
   const scores = fuseCropScores(record.signals);
   if (scores.every((score) => score === null)) return null;
   return (
-    <Section title="By area" caption="A swapped face would raise all five.">
+    <Section title="By area" caption="A fake face would raise all five.">
       <Card style={styles.card}>
         {CROP_POSITIONS.map((position, index) => (
           <View

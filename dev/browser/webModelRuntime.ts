@@ -4,7 +4,7 @@ import type * as OnnxRuntime from 'onnxruntime-common';
 import classifier from '@/assets/models/classifier.onnx';
 import faceDetector from '@/assets/models/faceDetector.onnx';
 import faceLandmarks from '@/assets/models/faceLandmarks.onnx';
-import faceSwap from '@/assets/models/faceSwap.onnx';
+import faceClassifier from '@/assets/models/faceClassifier.onnx';
 import type { ModelName, ModelRuntime } from '@/lib/detection/modelRuntime';
 import { createOnnxModel } from '@/lib/detection/onnxModel';
 
@@ -18,7 +18,7 @@ const MODEL_ASSETS: Record<ModelName, number> = {
   classifier,
   faceDetector,
   faceLandmarks,
-  faceSwap,
+  faceClassifier,
 };
 
 async function loadOnnxRuntime(): Promise<typeof OnnxRuntime> {

@@ -22,7 +22,7 @@ import {
 } from './signalScore';
 import { cutFaceTiles, measureFaceFeatures } from './swap/faceFeatures';
 import { readFaceView } from './swap/faceView';
-import { computeSwapLogit } from './swap/swapClassifier';
+import { computeFaceLogit } from './swap/faceClassifier';
 import { scoreVideoSignals } from './video/scoreVideoSignals';
 
 /** Moving content has time for the face only on some frames: one every 2 s. */
@@ -33,7 +33,7 @@ type ClassicalLogits = Record<ClassicalSignalKey, number>;
 
 interface Models {
   classifier: Model;
-  faceSwap: Model;
+  faceClassifier: Model;
   faceModels: FaceModels;
 }
 
@@ -41,7 +41,7 @@ async function loadModels(runtime: ModelRuntime): Promise<Models> {
   try {
     return {
       classifier: await runtime.loadModel('classifier'),
-      faceSwap: await runtime.loadModel('faceSwap'),
+      faceClassifier: await runtime.loadModel('faceClassifier'),
       faceModels: await loadFaceModels(runtime),
     };
   } catch (cause) {
@@ -134,7 +134,7 @@ export class SignalMeter {
   }
 
   private async measureFace(
-    { faceModels, faceSwap }: Models,
+    { faceModels, faceClassifier }: Models,
     { image, region }: Frame,
     abortSignal: AbortSignal | undefined,
   ): Promise<StillLogits | null> {
@@ -143,7 +143,7 @@ export class SignalMeter {
     if (!view) return null;
     const tiles = cutFaceTiles(view);
     return this.runSignals(
-      () => computeSwapLogit(faceSwap, view),
+      () => computeFaceLogit(faceClassifier, view),
       (key) => computeHeadLogit(faceHeads[key], measureFaceFeatures(key, tiles)),
       () => throwIfAborted(abortSignal),
     );

@@ -11,7 +11,7 @@ export interface CalibrationScales {
   still: Record<StillSignalKey, LogitScale>;
   /** Applies when a video signal has a score too. */
   deep: Record<SignalKey, LogitScale>;
-  /** Applies to the logits of a face. Its offsets are negative, since few faces are swapped. */
+  /** Applies to the logits of a face. Its offsets are negative, since few faces are fake. */
   face: Record<StillSignalKey, LogitScale>;
 }
 

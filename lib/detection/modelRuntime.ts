@@ -1,5 +1,5 @@
 /** The bundled models. Each is `assets/models/<name>.onnx`. */
-export type ModelName = 'classifier' | 'faceDetector' | 'faceLandmarks' | 'faceSwap';
+export type ModelName = 'classifier' | 'faceClassifier' | 'faceDetector' | 'faceLandmarks';
 
 /** `data` spans its whole ArrayBuffer and is not written to while the model runs. */
 export interface InputTensor {

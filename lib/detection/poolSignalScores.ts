@@ -20,7 +20,7 @@ export type StillLogits = Record<StillSignalKey, number>;
 export interface Measurements {
   /** For each crop position, the logits of every frame that covered it. */
   logitsByCrop: StillLogits[][];
-  /** The logits for a swap, from each frame on which a face was scored. */
+  /** The logits for a fake face, from each frame on which a face was scored. */
   faceLogits: StillLogits[];
   videoScores: SignalScore[];
 }
@@ -28,7 +28,7 @@ export interface Measurements {
 /**
  * Turns raw measurements into the nine calibrated scores. A still-image signal is averaged over
  * the frames of each crop and then over the crops, so that every area counts equally. The odds of a
- * swapped face add to those of a generated picture, so a face can raise a score but never lower it.
+ * fake face add to those of a generated picture, so a face can raise a score but never lower it.
  */
 export function poolSignalScores(
   { logitsByCrop, faceLogits, videoScores }: Measurements,
@@ -42,12 +42,12 @@ export function poolSignalScores(
     : calibration.still;
 
   const stillScores = STILL_SIGNAL_KEYS.map((key) => {
-    const swapOdds =
+    const faceOdds =
       faceLogits.length === 0
         ? 0
         : calibrateOdds(computeMean(faceLogits.map((face) => face[key])), calibration.face[key]);
     const scoreFrame = (logits: StillLogits): number =>
-      convertOddsToScore(calibrateOdds(logits[key], scales[key]) + swapOdds);
+      convertOddsToScore(calibrateOdds(logits[key], scales[key]) + faceOdds);
     const cropScores = logitsByCrop.map((frames) =>
       frames.length === 0 ? null : roundScore(computeMean(frames.map(scoreFrame))),
     );

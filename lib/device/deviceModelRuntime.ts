@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 import classifier from '@/assets/models/classifier.onnx';
 import faceDetector from '@/assets/models/faceDetector.onnx';
 import faceLandmarks from '@/assets/models/faceLandmarks.onnx';
-import faceSwap from '@/assets/models/faceSwap.onnx';
+import faceClassifier from '@/assets/models/faceClassifier.onnx';
 import type { ModelName, ModelRuntime } from '@/lib/detection/modelRuntime';
 import { createOnnxModel } from '@/lib/detection/onnxModel';
 import { bitmapPixelsModule } from '@/modules/bitmap-pixels';
@@ -12,7 +12,7 @@ const MODEL_ASSETS: Record<ModelName, number> = {
   classifier,
   faceDetector,
   faceLandmarks,
-  faceSwap,
+  faceClassifier,
 };
 
 /** Leaves cores for the JS thread, the capture thread and the app that is being scanned. */

@@ -36,7 +36,7 @@ export const SIGNAL_ACTIVITIES: Record<SignalKey, string> = {
 
 const SIGNAL_DESCRIPTIONS: Record<SignalKey, string> = {
   primaryClassifier:
-    'A neural network trained on real and AI images. It looks at the scene and its finest detail, and a second network checks the clearest face for a swap. It counts three times as much as any other signal.',
+    'A neural network trained on real and AI images. It looks at the scene and its finest detail, and checks whether the clearest face is swapped or generated. It counts three times as much as any other signal.',
   frequencySpectrum:
     'Fine, regular patterns that the eye can’t see. Generators often leave them when they build up an image.',
   noiseResidual:

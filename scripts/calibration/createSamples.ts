@@ -75,11 +75,11 @@ export function computePAi(
   let totalWeight = 0;
   for (const { key, logits, faceLogit } of signals) {
     const scale = scales[key]!;
-    const swapOdds =
+    const faceOdds =
       faceScales && faceLogit !== undefined ? calibrateOdds(faceLogit, faceScales[key]!) : 0;
     let scoreSum = 0;
     for (const logit of logits) {
-      scoreSum += convertOddsToScore(calibrateOdds(logit, scale) + swapOdds);
+      scoreSum += convertOddsToScore(calibrateOdds(logit, scale) + faceOdds);
     }
     const weight = getSignalWeight(key);
     weightedSum += (weight * scoreSum) / logits.length;

@@ -72,7 +72,7 @@ async function checkHermes(): Promise<void> {
     .map(({ key }) => key);
   assert.deepEqual(scoredKeys, SIGNAL_KEYS, 'the DEEP scenario must exercise every signal');
   assert.ok(
-    Object.keys(recording).some((queueName) => queueName.startsWith('faceSwap')),
+    Object.keys(recording).some((queueName) => queueName.startsWith('faceClassifier')),
     'the DEEP scenario must exercise the swap heads',
   );
 

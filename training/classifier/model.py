@@ -12,6 +12,7 @@ from classifier.mobilenet import build_backbone, get_feature_count
 RGB_RESIDUAL_SCALE = 0.03
 CHROMA_RESIDUAL_SCALE = 0.006
 RGB_TO_CHROMA = ((-0.169, -0.331, 0.5), (0.5, -0.419, -0.081))
+RESIDUAL_INPUT_COUNT = 8
 
 
 def normalise_pixels(pixels: Tensor) -> Tensor:
@@ -28,16 +29,15 @@ def compute_residual(images: Tensor, channel_count: int, radius: int, scale: flo
     return residual / (residual.abs() + scale)
 
 
-def append_residual(images: Tensor) -> Tensor:
-    """Add the three channels of the RGB residual."""
-    residual = compute_residual(images, channel_count=3, radius=1, scale=RGB_RESIDUAL_SCALE)
-    return torch.cat([images, residual], dim=1)
-
-
-def compute_chroma_residual(images: Tensor) -> Tensor:
-    """Return the Cb and Cr residuals. Codecs subsample chroma, so the radius is larger."""
+def append_residuals(images: Tensor) -> Tensor:
+    """Add the RGB residual and the Cb and Cr residuals, for RESIDUAL_INPUT_COUNT channels."""
+    rgb_residual = compute_residual(images, channel_count=3, radius=1, scale=RGB_RESIDUAL_SCALE)
     chroma = functional.conv2d(images, torch.tensor(RGB_TO_CHROMA)[:, :, None, None])
-    return compute_residual(chroma, channel_count=2, radius=2, scale=CHROMA_RESIDUAL_SCALE)
+    # Codecs subsample chroma, so its radius is larger.
+    chroma_residual = compute_residual(
+        chroma, channel_count=2, radius=2, scale=CHROMA_RESIDUAL_SCALE
+    )
+    return torch.cat([images, rgb_residual, chroma_residual], dim=1)
 
 
 def build_head(feature_count: int) -> nn.Linear:
@@ -71,15 +71,14 @@ class TileBranch(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.feature_count = get_feature_count(self.BLOCK_COUNT)
-        self.backbone = build_backbone(8, self.BLOCK_COUNT)
+        self.backbone = build_backbone(RESIDUAL_INPUT_COUNT, self.BLOCK_COUNT)
         self.head = build_head(2 * self.feature_count)
         self.auxiliary_head = build_head(self.feature_count)
 
     def forward(self, tiles: Tensor) -> tuple[Tensor, Tensor]:
         """Map [N, T, H, W, C] to logits [N] and auxiliary logits per tile [N, T]."""
         images = normalise_pixels(tiles.flatten(0, 1))
-        inputs = torch.cat([append_residual(images), compute_chroma_residual(images)], dim=1)
-        features = self.backbone(inputs).mean(dim=(2, 3))
+        features = self.backbone(append_residuals(images)).mean(dim=(2, 3))
         features = features.reshape(-1, tiles.shape[1], self.feature_count)
         root_mean_square = (features.square().mean(dim=1) + 1e-4).sqrt()
         logits = self.head(torch.cat([features.mean(dim=1), root_mean_square], dim=1))

@@ -1,1 +1,1 @@
-"""Train the face-swap network and the face heads of the classical signals."""
+"""Train the face classifier and the face heads of the classical signals."""

@@ -1,4 +1,4 @@
-"""Export the swap network to ONNX, check the graph and print its tuning figures."""
+"""Export the face classifier to ONNX, check the graph and print its tuning figures."""
 
 import argparse
 from pathlib import Path
@@ -10,20 +10,20 @@ import torch
 
 from swaps.face_finder import open_session
 from swaps.geometry import INPUT_TO_FACE_RATIO, VIEW_SIDE
-from swaps.model import AligningSwapNetwork, SwapNetwork, load_network
+from swaps.model import AligningFaceClassifier, FaceClassifier, load_face_classifier
 from swaps.pairs import FaceView
-from swaps.tuning import draw_tuning_faces, format_auc_by_group
+from swaps.tuning import draw_tuning_faces, format_auc_by_group, read_generated_tuning_faces
 
 OPSET_VERSION = 17
-MAXIMUM_BYTE_COUNT = 4_000_000
+MAXIMUM_BYTE_COUNT = 5_000_000
 # OpenCV and ONNX Runtime interpolate some pixels one grey level apart.
 LOGIT_TOLERANCE = 0.2
 VERIFIED_FACE_COUNT = 8
 
 
-def export_network(network: SwapNetwork, output_path: Path) -> None:
+def export_classifier(classifier: FaceClassifier, output_path: Path) -> None:
     torch.onnx.export(
-        AligningSwapNetwork(network).eval(),
+        AligningFaceClassifier(classifier).eval(),
         (torch.zeros(1, VIEW_SIDE, VIEW_SIDE, 4, dtype=torch.uint8), torch.eye(2, 3)[None]),
         output_path,
         input_names=["pixels", "transform"],
@@ -47,18 +47,19 @@ def run_graph(session: onnxruntime.InferenceSession, view: FaceView) -> float:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("checkpoint_path", type=Path)
-    parser.add_argument("output_path", type=Path, help="assets/models/faceSwap.onnx")
+    parser.add_argument("checkpoint_directory", type=Path)
+    parser.add_argument("output_path", type=Path, help="assets/models/faceClassifier.onnx")
     arguments = parser.parse_args()
-    network = load_network(arguments.checkpoint_path)
-    export_network(network, arguments.output_path)
+    classifier = load_face_classifier(arguments.checkpoint_directory)
+    export_classifier(classifier, arguments.output_path)
 
     faces = draw_tuning_faces(arguments.data_directory)
+    faces += read_generated_tuning_faces(arguments.data_directory)
     session = open_session(arguments.output_path)
     logits = [run_graph(session, face.create_view()) for face in faces]
     print(f"tuning AUC per face: {format_auc_by_group(faces, logits)}")
     aligned = [face.create_view().align_face() for face in faces[:VERIFIED_FACE_COUNT]]
-    expected = network(torch.from_numpy(np.array(aligned))).detach().numpy()
+    expected = classifier(torch.from_numpy(np.array(aligned))).detach().numpy()
     np.testing.assert_allclose(logits[:VERIFIED_FACE_COUNT], expected, atol=LOGIT_TOLERANCE)
 
 

@@ -3,10 +3,13 @@
 import argparse
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import islice
+from functools import partial
+from itertools import batched, islice
+from multiprocessing import Pool
 from pathlib import Path
 
 import av
+import cv2
 import numpy as np
 
 from classifier.preprocessing import Pixels, read_pixels, resize_in_steps
@@ -18,11 +21,12 @@ from swaps.geometry import (
     get_face_square,
     get_view_bounds,
 )
-from swaps.splits import DONOR_SOURCES, select_rows
+from swaps.splits import get_role, is_clip, select_rows
 
 MAXIMUM_CACHED_SIDE = 384
 FRAME_INTERVAL = 16
 FRAME_COUNTS = {"train": 10, "tuning": 3}
+FILES_PER_TASK = 100
 
 
 @dataclass(frozen=True)
@@ -39,13 +43,13 @@ def read_face(path: Path) -> CachedFace:
 
 
 def list_faces(data_directory: Path, split: str, role: str) -> list[Path]:
-    """`role` is `real`, `swapped` or `donor`. A path's parent directory names its source."""
+    """`role` is a result of `get_role`. A path's parent directory names its source."""
     return sorted((data_directory / "swaps" / split / role).glob("*/*.npz"))
 
 
 def read_frames(path: Path, frame_count: int) -> Iterator[Pixels]:
     """Yield an image, or up to `frame_count` frames of a clip."""
-    if path.suffix != ".mp4":
+    if not is_clip(path):
         yield read_pixels(path)
         return
     with av.open(path) as container:
@@ -67,28 +71,34 @@ def cut_face(finder: FaceFinder, pixels: Pixels) -> CachedFace | None:
     return None if refined is None else CachedFace(view, refined)
 
 
-def get_role(row: LabelRow) -> str:
-    if row["source"] in DONOR_SOURCES:
-        return "donor"
-    return "real" if row["label"] == "real" else "swapped"
+def cache_faces(data_directory: Path, split: str, rows: tuple[LabelRow, ...]) -> None:
+    """Store the faces of `rows`. A clip is read up to its first frame without a face."""
+    cv2.setNumThreads(1)
+    finder = FaceFinder()
+    for row in rows:
+        path = data_directory / "labels" / row["path"]
+        directory = data_directory / "swaps" / split / get_role(row) / row["source"]
+        if (directory / f"{path.stem}.0.npz").exists():
+            continue
+        faces = (cut_face(finder, pixels) for pixels in read_frames(path, FRAME_COUNTS[split]))
+        for frame_index, face in enumerate(faces):
+            if face is None:
+                break
+            directory.mkdir(parents=True, exist_ok=True)
+            face_path = directory / f"{path.stem}.{frame_index}.npz"
+            np.savez(face_path, pixels=face.pixels, landmarks=face.landmarks)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
     data_directory: Path = parser.parse_args().data_directory
-    finder = FaceFinder()
     rows = select_rows(data_directory / "labels")
-    for split, frame_count in FRAME_COUNTS.items():
-        for row in rows[split]:
-            path = data_directory / "labels" / row["path"]
-            directory = data_directory / "swaps" / split / get_role(row) / row["source"]
-            for frame_index, pixels in enumerate(read_frames(path, frame_count)):
-                if face := cut_face(finder, pixels):
-                    directory.mkdir(parents=True, exist_ok=True)
-                    face_path = directory / f"{path.stem}.{frame_index}.npz"
-                    np.savez(face_path, pixels=face.pixels, landmarks=face.landmarks)
-        print(f"{split}: read {len(rows[split])} files", flush=True)
+    with Pool() as pool:
+        for split in FRAME_COUNTS:
+            batches = batched(rows[split], FILES_PER_TASK)
+            pool.map(partial(cache_faces, data_directory, split), batches, chunksize=1)
+            print(f"{split}: read {len(rows[split])} files", flush=True)
 
 
 if __name__ == "__main__":

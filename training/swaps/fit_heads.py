@@ -48,7 +48,7 @@ def main() -> None:
     cv2.setNumThreads(1)
     torch.manual_seed(0)
     torch.set_num_threads(1)
-    sampler = PairSampler(arguments.data_directory, seed=0)
+    sampler = PairSampler(arguments.data_directory, "swap", seed=0)
     pairs = (sampler.draw_pair() for _ in range(arguments.pair_count))
     features = compute_features(view for pair in pairs for view in pair)
     labels = torch.tensor([0.0, 1.0]).repeat(arguments.pair_count)

@@ -1,4 +1,4 @@
-"""Draw a real and a swapped face view that went through the same degradation."""
+"""Draw a real and a fake face view that went through the same degradation."""
 
 from dataclasses import dataclass
 from pathlib import Path
@@ -13,6 +13,7 @@ from classifier.degradation import retouch_crop
 from classifier.preprocessing import Pixels, resize_in_steps
 from swaps import blending
 from swaps.face_cache import CachedFace, list_faces, read_face
+from swaps.face_pool import FacePool
 from swaps.geometry import (
     INPUT_SIDE,
     INPUT_TO_FACE_RATIO,
@@ -24,13 +25,17 @@ from swaps.geometry import (
 )
 from swaps.splits import ALIGNED_REAL_SOURCES
 
+# For each task, the probability of each way of obtaining a fake face.
 METHOD_PROBABILITIES = {
-    "self-blended": 0.16,
-    "one-shot": 0.3,
-    "restored": 0.14,
-    "generated": 0.08,
-    "openforensics": 0.25,
-    "safl": 0.07,
+    "swap": {
+        "self-blended": 0.16,
+        "one-shot": 0.3,
+        "restored": 0.14,
+        "stylegan": 0.08,
+        "openforensics": 0.25,
+        "safl": 0.07,
+    },
+    "generated": {"generated": 0.55, "generated-clip": 0.4, "stylegan": 0.05},
 }
 SYNTHETIC_METHODS = ("self-blended", "one-shot", "restored")
 SKIN_SMOOTHING_PROBABILITY = 0.08
@@ -46,7 +51,7 @@ class FaceView:
     face: Square
 
     def align_face(self) -> Pixels:
-        """Return the swap network's input."""
+        """Return a face network's input."""
         return cut_square(self.pixels, self.face.scale_side(INPUT_TO_FACE_RATIO), INPUT_SIDE)
 
 
@@ -120,33 +125,47 @@ def select_collection(paths: list[Path], collection: str | tuple[str, ...]) -> l
 
 
 class PairSampler:
-    """Draws training pairs. A published swap is paired with a real face of its own collection."""
+    """Draws training pairs. A face that is not synthesised gets a real one of the same kind."""
 
-    def __init__(self, data_directory: Path, seed: int) -> None:
+    def __init__(self, data_directory: Path, task: str, seed: int) -> None:
+        self.probabilities = METHOD_PROBABILITIES[task]
         self.random = Random(seed)
         self.synthesiser = SwapSynthesiser(data_directory)
-        self.real_paths = list_faces(data_directory, "train", "real")
-        swapped_paths = list_faces(data_directory, "train", "swapped")
-        self.collections = {
-            method: [select_collection(paths, method) for paths in (self.real_paths, swapped_paths)]
-            for method in ("openforensics", "safl")
+        real, real_clip, swapped, generated, generated_clip = (
+            list_faces(data_directory, "train", role)
+            for role in ("real", "real-clip", "swapped", "generated", "generated-clip")
+        )
+        real_safl = select_collection(real, "safl")
+        self.real_faces = FacePool(real + real_clip)
+        paths_by_method = {
+            "stylegan": (
+                select_collection(real, ALIGNED_REAL_SOURCES),
+                self.synthesiser.donor_paths,
+            ),
+            "openforensics": [
+                select_collection(paths, "openforensics") for paths in (real, swapped)
+            ],
+            "safl": (real_safl, select_collection(swapped, "safl")),
+            "generated": (real, generated),
+            "generated-clip": (real_clip + real_safl, generated_clip),
         }
-        # A wholly generated face is AI too. Its counterpart is a real face that is cropped alike.
-        self.collections["generated"] = [
-            select_collection(self.real_paths, ALIGNED_REAL_SOURCES),
-            self.synthesiser.donor_paths,
-        ]
+        self.pools = {
+            method: [FacePool(paths) for paths in pair] for method, pair in paths_by_method.items()
+        }
 
     def draw_pair(self) -> tuple[FaceView, FaceView]:
-        """Return a real view and a swapped view."""
+        """Return a real view and a swapped or generated view."""
         random = self.random
-        (method,) = random.choices(list(METHOD_PROBABILITIES), list(METHOD_PROBABILITIES.values()))
+        (method,) = random.choices(list(self.probabilities), list(self.probabilities.values()))
         if method in SYNTHETIC_METHODS:
-            real = read_face(random.choice(self.real_paths))
+            real = read_face(self.real_faces.draw_path(random))
             if random.random() < SKIN_SMOOTHING_PROBABILITY:
                 real = blending.smooth_skin(real, random)
-            swapped = self.synthesiser.swap_face(real, method, random)
+            fake = self.synthesiser.swap_face(real, method, random)
         else:
-            real, swapped = (read_face(random.choice(paths)) for paths in self.collections[method])
+            real_pool, fake_pool = self.pools[method]
+            fake_path = fake_pool.draw_path(random)
+            real = read_face(real_pool.draw_path_of_similar_size(fake_path, random))
+            fake = read_face(fake_path)
         seed = random.getrandbits(32)
-        return degrade_face(real, seed), degrade_face(swapped, seed)
+        return degrade_face(real, seed), degrade_face(fake, seed)

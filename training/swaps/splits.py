@@ -1,4 +1,4 @@
-"""Assign the corpus's files to the swap models' splits. The validation split is never read."""
+"""Assign the corpus's files to the face models' splits. The validation split is never read."""
 
 import re
 from pathlib import Path
@@ -6,23 +6,9 @@ from pathlib import Path
 from corpus.labels import LabelRow, read_rows
 
 PORTRAIT_LIMIT = 600
-SCENE_LIMIT = 160
+SCENE_LIMIT = 100
+ARTWORK_LIMIT = 40
 DONOR_LIMIT = 250
-# Real sources that often show a face without being portraits, including drawn and rendered faces.
-SCENE_SOURCES = (
-    "bootstrapmade-stock",
-    "ccp-street-fashion",
-    "georgebrata-templates",
-    "greatest-film-posters",
-    "ljp-fashion-portfolio",
-    "magento-luma-catalog",
-    "odoo-theme-stock",
-    "peopleart-paintings",
-    "programming-memes",
-    "sports-news",
-    "usesthis-portraits",
-    "xbox-boxart",
-)
 # These may show the subjects of the held-out clips.
 CELEBRITY_SOURCES = ("celeba-hq-stargan", "faceshape-celebrities")
 # StyleGAN faces stand in for the output of face restorers, which are built on StyleGAN.
@@ -31,13 +17,21 @@ ALIGNED_REAL_SOURCES = ("ciplab-real-faces", "realorfake-faces-real")
 OPENFORENSICS_SOURCES = ("openforensics-ai", "openforensics-real")
 SAFL_SOURCES = ("safl-celebdf-real-video", "safl-deepfacelab-video")
 DFDC_SOURCES = ("dfdc-sample-fake-video", "dfdc-sample-real-video")
+PUBLISHED_SOURCES = (*OPENFORENSICS_SOURCES, *SAFL_SOURCES, *DFDC_SOURCES)
+# Its frame size of 284 px reveals the label.
+EXCLUDED_CLIP_SOURCE = "safl-avatarify-video"
 OPENFORENSICS_TUNING_INTERVAL = 12
+CLIP_SUFFIXES = (".mp4", ".mov", ".webm", ".avi", ".m4v", ".mkv")
 
 # SAFL names no subjects. The clips whose target is a woman (model-labelled from the first frames)
 # share no subject with the others. A DeepFaceLab clip's last two digits number its target.
 HELD_OUT_REAL_NUMBERS = {*range(16, 55), *range(187, 205)}
 HELD_OUT_TARGET_NUMBERS = {2, 3, 4, 5, 8, 9, 10, 11, 13, 14, 21, 22, 23, 24, 29, 30, 43, 44}
 HELD_OUT_TARGET_NUMBERS |= {*range(33, 38)}
+
+
+def is_clip(path: Path) -> bool:
+    return path.suffix.lower() in CLIP_SUFFIXES
 
 
 def is_held_out_clip(row: LabelRow) -> bool:
@@ -51,10 +45,21 @@ def get_image_limit(row: LabelRow) -> int:
     """Return how many training images to read from the source of `row`."""
     if row["source"] in DONOR_SOURCES:
         return DONOR_LIMIT
-    if row["source"] in SCENE_SOURCES:
-        return SCENE_LIMIT
-    is_real_portrait = (row["label"], row["content"]) == ("real", "face")
-    return PORTRAIT_LIMIT if is_real_portrait and row["source"] not in CELEBRITY_SOURCES else 0
+    if row["source"] in CELEBRITY_SOURCES:
+        return 0
+    if row["content"] == "face":
+        return PORTRAIT_LIMIT
+    return ARTWORK_LIMIT if row["content"] in ("art", "graphic") else SCENE_LIMIT
+
+
+def get_role(row: LabelRow) -> str:
+    """Return the name of the face cache's directory for the faces of `row`."""
+    if row["source"] in DONOR_SOURCES:
+        return "donor"
+    if row["source"] in PUBLISHED_SOURCES:
+        return "real" if row["label"] == "real" else "swapped"
+    role = "real" if row["label"] == "real" else "generated"
+    return f"{role}-clip" if is_clip(Path(row["path"])) else role
 
 
 def select_rows(labels_directory: Path) -> dict[str, list[LabelRow]]:
@@ -71,12 +76,8 @@ def select_rows(labels_directory: Path) -> dict[str, list[LabelRow]]:
     for row in read_rows(labels_directory / "train-clips.csv"):
         if row["source"] in SAFL_SOURCES:
             rows["held-out" if is_held_out_clip(row) else "train"].append(row)
-    rows["tuning"] += [
-        row for row in read_rows(labels_directory / "tuning.csv") if row["label"] == "real"
-    ]
-    rows["tuning"] += [
-        row
-        for row in read_rows(labels_directory / "tuning-clips.csv")
-        if row["source"] in DFDC_SOURCES
-    ]
+        elif row["source"] != EXCLUDED_CLIP_SOURCE:
+            rows["train"].append(row)
+    for file_name in ("tuning.csv", "tuning-clips.csv"):
+        rows["tuning"] += read_rows(labels_directory / file_name)
     return rows

@@ -1,4 +1,4 @@
-"""Train the swap network, and write its checkpoint."""
+"""Train the network for swapped or for generated faces, and write `<run>/<task>.pt`."""
 
 import argparse
 from collections import deque
@@ -17,8 +17,8 @@ from classifier.hogwild import Schedule, train_network
 from classifier.mobilenet import freeze_backbone
 from classifier.preprocessing import Pixels
 from swaps.geometry import INPUT_SIDE
-from swaps.model import SwapNetwork
-from swaps.pairs import PairSampler
+from swaps.model import FaceNetwork
+from swaps.pairs import METHOD_PROBABILITIES, PairSampler
 
 PAIRS_PER_BATCH = 12
 # Synthesis costs about as much as a training step, so each pair is used in about two batches.
@@ -54,11 +54,12 @@ def create_batch(pairs: list[Pixels], is_whole_face: bool, random: Random) -> Te
 
 
 def generate_losses(
-    network: SwapNetwork, data_directory: Path, schedule: Schedule
+    network: FaceNetwork, data_directory: Path, task: str, schedule: Schedule
 ) -> Iterator[Tensor]:
     random = Random()
     targets = torch.tensor([LABEL_SMOOTHING / 2, 1 - LABEL_SMOOTHING / 2]).repeat(PAIRS_PER_BATCH)
-    for pairs in generate_pairs(PairSampler(data_directory, random.getrandbits(32)), random):
+    sampler = PairSampler(data_directory, task, random.getrandbits(32))
+    for pairs in generate_pairs(sampler, random):
         batch = create_batch(pairs, schedule.get_progress() >= WHOLE_FACE_PROGRESS, random)
         yield binary_cross_entropy_with_logits(network(batch), targets)
 
@@ -66,10 +67,11 @@ def generate_losses(
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("output_path", type=Path)
+    parser.add_argument("run_directory", type=Path)
+    parser.add_argument("task", choices=list(METHOD_PROBABILITIES))
     initial_weights = parser.add_mutually_exclusive_group(required=True)
-    initial_weights.add_argument("--backbone", type=Path, help="a 6-channel tile branch")
-    initial_weights.add_argument("--resume", type=Path, help="a checkpoint of this command")
+    initial_weights.add_argument("--backbone", type=Path, help="the classifier's tiles.pt")
+    initial_weights.add_argument("--resume", type=Path, help="directory that holds <task>.pt")
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--worker-count", type=int, default=1)
     parser.add_argument(
@@ -79,10 +81,10 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def prepare_network(arguments: argparse.Namespace) -> SwapNetwork:
-    network = SwapNetwork()
+def prepare_network(arguments: argparse.Namespace) -> FaceNetwork:
+    network = FaceNetwork()
     if arguments.resume:
-        network.load_state_dict(torch.load(arguments.resume))
+        network.load_state_dict(torch.load(arguments.resume / f"{arguments.task}.pt"))
     else:
         state = torch.load(arguments.backbone)
         network.backbone.load_state_dict(
@@ -100,10 +102,10 @@ def main() -> None:
     schedule = Schedule(arguments.minutes * 60, arguments.learning_rate)
     train_network(
         network,
-        partial(generate_losses, network, arguments.data_directory, schedule),
+        partial(generate_losses, network, arguments.data_directory, arguments.task, schedule),
         schedule,
         arguments.worker_count,
-        arguments.output_path,
+        arguments.run_directory / f"{arguments.task}.pt",
     )
 
 

@@ -20,7 +20,7 @@ def main() -> None:
     (data_directory / "swaps/pictures").mkdir(exist_ok=True)
     rows = []
     for index, face in enumerate(draw_tuning_faces(data_directory)):
-        label = "ai" if face.is_swapped else "real"
+        label = "ai" if face.is_fake else "real"
         path = f"../swaps/pictures/{index}.png"
         Image.fromarray(face.face.pixels).save(labels_directory / path, compress_level=1)
         rows.append(
@@ -28,7 +28,7 @@ def main() -> None:
                 "path": path,
                 "label": label,
                 "source": f"{face.group}-{label}",
-                "generator": face.group if face.is_swapped else "camera",
+                "generator": face.group if face.is_fake else "camera",
                 "content": "face",
             }
         )

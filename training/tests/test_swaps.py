@@ -2,15 +2,17 @@ from random import Random
 
 import numpy as np
 import pytest
+import torch
 
 from classifier.preprocessing import read_pixels
 from swaps import blending
 from swaps.face_cache import CachedFace, cut_face
 from swaps.face_finder import FaceFinder
 from swaps.geometry import Square, cut_square, get_face_square, get_view_bounds
+from swaps.model import GENERATED_LOGIT_SCALE, FaceClassifier
 from swaps.pairs import degrade_face
 from swaps.parity_fixture import PORTRAIT_PATH
-from swaps.splits import is_held_out_clip
+from swaps.splits import get_role, is_held_out_clip
 
 
 @pytest.fixture(scope="module")
@@ -70,3 +72,37 @@ def test_both_swaps_of_a_target_are_held_out_with_its_real_clip() -> None:
     ]
 
     assert [is_held_out_clip(row) for row in rows] == [True, True, True, False, False]
+
+
+@pytest.mark.parametrize(
+    ("source", "label", "path", "expected_role"),
+    [
+        ("portraits", "real", "a.jpg", "real"),
+        ("portraits", "ai", "a.png", "generated"),
+        ("interviews", "real", "a.webm", "real-clip"),
+        ("avatars", "ai", "a.mp4", "generated-clip"),
+        ("safl-celebdf-real-video", "real", "a.mp4", "real"),
+        ("safl-deepfacelab-video", "ai", "a.mp4", "swapped"),
+        ("tpdne-strong-foundation", "ai", "a.jpg", "donor"),
+    ],
+)
+def test_a_role_follows_the_source_the_label_and_the_medium(
+    source: str, label: str, path: str, expected_role: str
+) -> None:
+    assert get_role({"source": source, "label": label, "path": path}) == expected_role
+
+
+@pytest.mark.parametrize(("swap_odds", "generated_odds"), [(4, 0.01), (0.01, 4), (0.1, 0.2)])
+def test_the_odds_of_a_swap_and_of_a_generated_face_add(
+    swap_odds: float, generated_odds: float
+) -> None:
+    classifier = FaceClassifier().eval()
+    # A new head has zero weights, so its bias is the logit.
+    torch.nn.init.constant_(classifier.swap.head.bias, np.log(swap_odds))
+    torch.nn.init.constant_(
+        classifier.generated.head.bias, np.log(generated_odds) / GENERATED_LOGIT_SCALE
+    )
+
+    logit = classifier(torch.zeros(1, 32, 32, 3))
+
+    assert logit.exp().item() == pytest.approx(swap_odds + generated_odds, rel=1e-5)

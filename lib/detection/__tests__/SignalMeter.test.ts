@@ -13,6 +13,8 @@ import { SignalMeter } from '../SignalMeter';
 import { STILL_SIGNAL_KEYS } from '../signalScore';
 
 const PORTRAIT_FACE = { left: 180, top: 80, width: 88, height: 92 };
+/** The face classifier adds two networks' odds, each of which is 1 without evidence. */
+const NEUTRAL_FACE_LOGIT = Math.log(2);
 
 const meter = new SignalMeter(createNodeModelRuntime(1));
 
@@ -62,10 +64,10 @@ test.each([
   expect(faceLogits).toHaveLength(expectedCount);
 });
 
-test('gives a pasted face a positive swap logit, and the original a negative one', async () => {
+test('gives a pasted face a logit above the neutral one, and the original one below it', async () => {
   const original = await meter.measure([await createFrame(readFileSync(PORTRAIT_PATH))]);
   const swapped = await meter.measure([await createFrame(await createSwappedPortrait())]);
 
-  expect(original.faceLogits[0].primaryClassifier).toBeLessThan(0);
-  expect(swapped.faceLogits[0].primaryClassifier).toBeGreaterThan(0);
+  expect(original.faceLogits[0].primaryClassifier).toBeLessThan(NEUTRAL_FACE_LOGIT);
+  expect(swapped.faceLogits[0].primaryClassifier).toBeGreaterThan(NEUTRAL_FACE_LOGIT);
 });

@@ -91,9 +91,9 @@ test('loads each model once', async () => {
 
   expect(loadModel.mock.calls.flat().sort()).toEqual([
     'classifier',
+    'faceClassifier',
     'faceDetector',
     'faceLandmarks',
-    'faceSwap',
   ]);
 });
 

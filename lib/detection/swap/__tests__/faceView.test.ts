@@ -2,13 +2,13 @@ import sharp, { type Sharp } from 'sharp';
 
 import { createNodeModelRuntime } from '@/scripts/node/nodeModelRuntime';
 import { renderPixels, SharpImage } from '@/scripts/node/sharpImage';
-import parity from '@/test/fixtures/swap-parity.json';
+import parity from '@/test/fixtures/face-parity.json';
 import { PORTRAIT_PATH } from '@/test/support/faceVideo';
 
 import { loadFaceModels } from '../../face/faceModels';
 import { getBounds, type Rectangle } from '../../image';
 import { FACE_VIEW_SIDE, readFaceView, type FaceView } from '../faceView';
-import { computeSwapLogit } from '../swapClassifier';
+import { computeFaceLogit } from '../faceClassifier';
 
 const runtime = createNodeModelRuntime(1);
 const models = loadFaceModels(runtime);
@@ -40,10 +40,10 @@ test('returns null for a face under 48 px', async () => {
   expect(await readView(sharp(PORTRAIT_PATH).resize(200))).toBeNull();
 });
 
-test("reproduces the training code's face size and swap logit", async () => {
+test("reproduces the training code's face size and face logit", async () => {
   const view = (await readView(sharp(PORTRAIT_PATH)))!;
 
-  const logit = await computeSwapLogit(await runtime.loadModel('faceSwap'), view);
+  const logit = await computeFaceLogit(await runtime.loadModel('faceClassifier'), view);
 
   expect(view.face.side).toBeCloseTo(parity.faceSide, -1);
   expect(logit).toBeCloseTo(parity.logit, 0);
