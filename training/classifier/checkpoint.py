@@ -16,3 +16,10 @@ def save_checkpoint(network: nn.Module, checkpoint_path: Path) -> None:
     partial_path = checkpoint_path.with_suffix(".partial")
     torch.save(state, partial_path)
     partial_path.rename(checkpoint_path)
+
+
+def load_children[Module: nn.Module](module: Module, checkpoint_directory: Path) -> Module:
+    """Load each child of `module` from `<name>.pt`, and return `module` ready for inference."""
+    for name, child in module.named_children():
+        child.load_state_dict(torch.load(checkpoint_directory / f"{name}.pt"))
+    return module.eval()

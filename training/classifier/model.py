@@ -6,6 +6,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from classifier.checkpoint import load_children
 from classifier.mobilenet import build_backbone, get_feature_count
 
 # In normalised units (0.008 is one grey level): the residual that maps to half of the range.
@@ -107,7 +108,4 @@ class Classifier(nn.Module):
 
 def load_classifier(checkpoint_directory: Path) -> Classifier:
     """Load `content.pt`, `tiles.pt` and `fusion.pt` for inference."""
-    classifier = Classifier()
-    for name, module in classifier.named_children():
-        module.load_state_dict(torch.load(checkpoint_directory / f"{name}.pt"))
-    return classifier.eval()
+    return load_children(Classifier(), checkpoint_directory)

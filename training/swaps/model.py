@@ -6,6 +6,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from classifier.checkpoint import load_children
 from classifier.mobilenet import build_backbone, get_feature_count
 from classifier.model import RESIDUAL_INPUT_COUNT, append_residuals, build_head, normalise_pixels
 from swaps.geometry import INPUT_SIDE
@@ -65,7 +66,4 @@ class AligningFaceClassifier(nn.Module):
 
 def load_face_classifier(checkpoint_directory: Path) -> FaceClassifier:
     """Load `swap.pt` and `generated.pt` for inference."""
-    classifier = FaceClassifier()
-    for name, network in classifier.named_children():
-        network.load_state_dict(torch.load(checkpoint_directory / f"{name}.pt"))
-    return classifier.eval()
+    return load_children(FaceClassifier(), checkpoint_directory)
